@@ -1,0 +1,44 @@
+"""Request and response bodies of the account routes."""
+
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, ConfigDict, Field
+
+from pebblestep.accounts.models import Plan
+from pebblestep.schemas import ApiModel, Timestamp
+
+TIME_ZONE_NAMES = available_timezones()
+
+
+def validate_time_zone(name: str) -> str:
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("must be an IANA time zone name such as Europe/London")
+    return name
+
+
+class Profile(ApiModel):
+    id: UUID
+    email: str
+    created_at: Timestamp
+    birth_year_ok: bool
+    disclaimer_accepted_at: Timestamp | None
+    timezone: str
+    key_id: str | None
+    plan: Plan
+    premium_expires_at: Timestamp | None
+
+
+class ProfileUpdate(ApiModel):
+    """An omitted or null field keeps its stored value."""
+
+    model_config = ConfigDict(extra="forbid")
+
+    birth_year_ok: bool | None = None
+    disclaimer_accepted_at: Timestamp | None = None
+    timezone: Annotated[str, AfterValidator(validate_time_zone)] | None = None
+
+
+class KeyRegistration(ApiModel):
+    key_id: str = Field(pattern=r"^[0-9a-f]{16}$")

@@ -1,0 +1,31 @@
+"""Resolves the bearer token of a request to its user."""
+
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from pebblestep.accounts.models import User
+from pebblestep.auth.service import authenticate_user
+from pebblestep.auth.tokens import TokenClaims, decode_token
+from pebblestep.context import Context
+from pebblestep.errors import ApiError
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_access_claims(context: Context, credentials: BearerCredentials) -> TokenClaims:
+    if credentials is None:
+        raise ApiError(401, "invalid_token", "The Authorization header has no bearer token")
+    return decode_token(context, credentials.credentials, "access")
+
+
+AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
+
+
+async def get_current_user(context: Context, claims: AccessClaims) -> User:
+    """Returns a detached row, so the route holds no database connection on entry."""
+    return await authenticate_user(context, claims)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,0 +1,56 @@
+"""Starts, checks, extends and revokes auth sessions."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pebblestep.accounts.models import AccountTombstone, User
+from pebblestep.auth.models import AuthSession
+from pebblestep.auth.schemas import TokenPair
+from pebblestep.auth.tokens import TOKEN_LIFETIMES, TokenClaims, create_token_pair
+from pebblestep.context import AppContext
+from pebblestep.errors import AccountDeletedError, ApiError
+
+
+async def start_auth_session(context: AppContext, email: str) -> TokenPair:
+    """Creates the account on its first sign-in."""
+    now = context.services.clock.get_time()
+    async with context.session_factory.begin() as session:
+        await session.execute(insert(User).values(email=email, created_at=now).on_conflict_do_nothing())
+        user_id = (await session.scalars(select(User.id).where(User.email == email))).one()
+        auth_session = AuthSession(user_id=user_id, expires_at=now + TOKEN_LIFETIMES["refresh"])
+        session.add(auth_session)
+    return create_token_pair(context, auth_session)
+
+
+async def create_rejection_error(session: AsyncSession, claims: TokenClaims) -> ApiError:
+    if await session.get(AccountTombstone, claims.user_id):
+        return AccountDeletedError()
+    return ApiError(401, "invalid_token", "The token has expired or its session was revoked")
+
+
+async def authenticate_user(context: AppContext, claims: TokenClaims) -> User:
+    async with context.session_factory() as session:
+        user = await session.scalar(
+            select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
+        )
+        if user is None or claims.is_expired:
+            raise await create_rejection_error(session, claims)
+        return user
+
+
+async def extend_auth_session(context: AppContext, claims: TokenClaims) -> TokenPair:
+    """Leaves the presented refresh token valid, so a lost response signs nobody out."""
+    async with context.session_factory.begin() as session:
+        auth_session = await session.get(AuthSession, claims.auth_session_id, with_for_update=True)
+        if auth_session is None or claims.is_expired:
+            raise await create_rejection_error(session, claims)
+        auth_session.expires_at = context.services.clock.get_time() + TOKEN_LIFETIMES["refresh"]
+    return create_token_pair(context, auth_session)
+
+
+async def revoke_auth_session(context: AppContext, auth_session_id: UUID) -> None:
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))

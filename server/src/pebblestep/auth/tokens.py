@@ -1,0 +1,68 @@
+"""Signs and checks access and refresh tokens."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Literal
+from uuid import UUID
+
+import jwt
+
+from pebblestep.auth.models import AuthSession
+from pebblestep.auth.schemas import TokenPair
+from pebblestep.context import AppContext
+from pebblestep.errors import ApiError
+
+TokenKind = Literal["access", "refresh"]
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIMES: dict[TokenKind, timedelta] = {
+    "access": timedelta(minutes=15),
+    "refresh": timedelta(days=180),
+}
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    auth_session_id: UUID
+    is_expired: bool
+
+
+def load_signing_key(context: AppContext) -> jwt.Key:
+    return jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
+
+
+def encode_token(context: AppContext, auth_session: AuthSession, kind: TokenKind) -> str:
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "aud": kind,
+        "exp": context.services.clock.get_time() + TOKEN_LIFETIMES[kind],
+    }
+    return jwt.encode(claims, load_signing_key(context), ALGORITHM)
+
+
+def create_token_pair(context: AppContext, auth_session: AuthSession) -> TokenPair:
+    return TokenPair(
+        access_token=encode_token(context, auth_session, "access"),
+        refresh_token=encode_token(context, auth_session, "refresh"),
+    )
+
+
+def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
+    """Reports expiry instead of raising, because a deleted account answers 410 to an expired token too."""
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(context),
+            algorithms=[ALGORITHM],
+            audience=kind,
+            options={"verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(401, "invalid_token", f"The {kind} token is invalid") from error
+    return TokenClaims(
+        user_id=UUID(claims["sub"]),
+        auth_session_id=UUID(claims["sid"]),
+        is_expired=claims["exp"] <= context.services.clock.get_time().timestamp(),
+    )

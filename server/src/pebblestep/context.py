@@ -1,0 +1,29 @@
+"""Process-wide objects that routes and jobs share."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from pebblestep.services import Services
+from pebblestep.settings import Settings
+from pebblestep.sync.field_cipher import FieldCipher
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    services: Services
+    engine: AsyncEngine
+    session_factory: async_sessionmaker[AsyncSession]
+    field_cipher: FieldCipher
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
