@@ -1,0 +1,65 @@
+/** Applies the timeout to a request and turns each kind of failure into an `ApiError`. */
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { Transport } from '@/lib/services/transport';
+
+import { ApiError } from './api-error';
+import type { paths } from './schema.generated';
+import type { ApiSchemas } from './types';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: ApiSchemas['ErrorResponse'];
+  response: Response;
+}
+
+export type ApiCall<Data> = (client: Client<paths>) => Promise<ApiResult<Data>>;
+
+export interface RequestOptions {
+  accessToken?: string;
+  timeoutMs?: number;
+}
+
+export async function sendRequest<Data>(
+  transport: Transport,
+  call: ApiCall<Data>,
+  { accessToken, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
+): Promise<Data> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  let description = 'Request';
+  const client = createClient<paths>({
+    baseUrl: transport.baseUrl,
+    headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+    signal: controller.signal,
+    fetch: (request) => {
+      description = `${request.method} ${request.url}`;
+      return transport.fetch(request);
+    },
+  });
+
+  let result: ApiResult<Data>;
+  try {
+    result = await call(client);
+  } catch (cause) {
+    throw controller.signal.aborted
+      ? new ApiError('request_timeout', `${description} exceeded timeoutMs=${timeoutMs}`)
+      : new ApiError('network_unreachable', `${description} received no readable response`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+
+  const { data, error, response } = result;
+  if (response.ok) return data as Data;
+  // A proxy's error page has no `code`.
+  throw new ApiError(
+    error?.code ?? 'unexpected_response',
+    `${description} returned status=${response.status}`,
+    {
+      fieldErrors: error?.detail,
+      retryAfterSeconds: Number(response.headers.get('Retry-After')) || 0,
+    },
+  );
+}
