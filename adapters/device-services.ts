@@ -1,0 +1,41 @@
+/** The real implementation of every service. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import SqliteStorage from 'expo-sqlite/kv-store';
+
+import type { Services } from '@/lib/services';
+
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { deviceLock } from './device-lock';
+import { fileSharing } from './file-sharing';
+import { haptics } from './haptics';
+import { createNetworkMonitor } from './network-monitor';
+import { createNotifier } from './notifier';
+import { pdfSharing } from './pdf-sharing';
+import { createPortableServices } from './portable-services';
+import { screenWakeLock } from './screen-wake-lock';
+import { secretStorage } from './secret-storage';
+import { textSharing } from './text-sharing';
+import { unavailableBilling } from './unavailable-billing';
+import { urlOpener } from './url-opener';
+
+export function createDeviceServices(apiUrl: string): Services {
+  const portableServices = createPortableServices(apiUrl);
+  return {
+    ...portableServices,
+    billing: unavailableBilling,
+    calendarSource: null,
+    DateTimePicker: NativeDateTimePicker,
+    deviceLock,
+    fileSharing,
+    haptics,
+    networkMonitor: createNetworkMonitor(portableServices.transport.baseUrl),
+    notifier: createNotifier(),
+    pdfSharing,
+    recordStorage: SqliteStorage,
+    screenWakeLock,
+    secretStorage,
+    settingsStorage: AsyncStorage,
+    textSharing,
+    urlOpener,
+  };
+}

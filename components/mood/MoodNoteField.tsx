@@ -1,0 +1,42 @@
+/** The optional note, with its length counter. Pasted text is never cut. */
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { TextField } from '@/components/ui/TextField';
+import { MOOD_STRINGS } from '@/constants/strings/mood';
+import { MAX_NOTE_LENGTH } from '@/lib/mood/mood-entries';
+import { countCodePoints } from '@/lib/text';
+
+const STRINGS = MOOD_STRINGS.form;
+
+export function MoodNoteField({ note, onChange }: { note: string; onChange(note: string): void }): ReactNode {
+  const length = countCodePoints(note);
+  const footer = (
+    <>
+      <Icon name="lock-closed-outline" size={15} />
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.privacy}>
+        {STRINGS.notePrivacy}
+      </AppText>
+      <AppText variant="caption" color={length >= MAX_NOTE_LENGTH ? 'warning' : 'onSurfaceVariant'}>
+        {length}/{MAX_NOTE_LENGTH}
+      </AppText>
+    </>
+  );
+  return (
+    <TextField
+      label={STRINGS.note}
+      isLabelHidden
+      placeholder={STRINGS.notePlaceholder}
+      value={note}
+      onChangeText={onChange}
+      errorMessage={length > MAX_NOTE_LENGTH ? STRINGS.formatNoteTooLong(length - MAX_NOTE_LENGTH) : null}
+      footer={footer}
+      multiline
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 92 }, privacy: { flex: 1 } });

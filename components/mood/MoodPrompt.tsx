@@ -1,0 +1,98 @@
+/** Today's card for the current mood slot: the five faces, or the saved check-in. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMember, useRecords } from '@/components/hooks/use-member';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { TextLink } from '@/components/ui/TextLink';
+import { Touchable } from '@/components/ui/Touchable';
+import { MOOD_SCORE_LABELS, MOOD_SLOT_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
+import { findMoodEntry, isLowMood } from '@/lib/mood/mood-entries';
+import type { MoodEntry } from '@/lib/records/types';
+import { selectMode } from '@/store/day-plan-actions';
+import { saveMoodEntry } from '@/store/mood-actions';
+
+import { MoodEntryFace } from './MoodEntryFace';
+import { MoodScorePicker } from './MoodScorePicker';
+import { useCurrentSlot } from './use-current-slot';
+
+const STRINGS = MOOD_STRINGS.prompt;
+
+function HistoryLink(): ReactNode {
+  return <TextLink label={STRINGS.history} onPress={() => router.navigate('/mood/history')} />;
+}
+
+function describeEntry({ content }: MoodEntry): string {
+  if (!content) return MOOD_STRINGS.locked;
+  if (isLowMood(content.score)) return STRINGS.lowMood;
+  return `${MOOD_SCORE_LABELS[content.score]} · ${content.note ? STRINGS.edit : STRINGS.addNote}`;
+}
+
+function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
+  const member = useMember();
+  const title = STRINGS.formatTitle(MOOD_SLOT_LABELS[entry.slot]);
+  return (
+    <Card style={styles.savedCard}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`${title}, ${describeEntry(entry)}`}
+          onPress={() => router.navigate('/mood/log')}
+          style={[styles.row, styles.fill]}
+        >
+          <MoodEntryFace entry={entry} />
+          <View style={styles.fill}>
+            <AppText variant="bodyStrong">
+              {title} <Icon name="checkmark-circle" size={16} color="success" />
+            </AppText>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {describeEntry(entry)}
+            </AppText>
+          </View>
+        </Touchable>
+        <HistoryLink />
+      </View>
+      {entry.content && isLowMood(entry.content.score) && (
+        <ChipGroup>
+          <Chip
+            label={STRINGS.rest}
+            aria-label={STRINGS.restLabel}
+            onPress={() => selectMode(member, 'rest')}
+          />
+          <Chip label={STRINGS.write} onPress={() => router.navigate('/journal?mode=note')} />
+          <Chip label={STRINGS.talk} tone="support" onPress={() => router.navigate('/help')} />
+        </ChipGroup>
+      )}
+    </Card>
+  );
+}
+
+export function MoodPrompt(): ReactNode {
+  const member = useMember();
+  const currentSlot = useCurrentSlot();
+  const entry = useRecords(({ moodEntry }) => findMoodEntry(moodEntry, currentSlot));
+
+  if (entry) return <SavedCheckIn entry={entry} />;
+  return (
+    <Card style={styles.promptCard}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="section" style={styles.fill}>
+          {STRINGS.formatQuestion(currentSlot.slot)}
+        </AppText>
+        <HistoryLink />
+      </View>
+      <MoodScorePicker onSelect={(score) => saveMoodEntry(member, currentSlot, { score })} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  promptCard: { paddingTop: 6, gap: SPACING.xs },
+  savedCard: { paddingVertical: SPACING.md },
+  row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
+});

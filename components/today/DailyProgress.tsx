@@ -1,0 +1,80 @@
+/** Today's completed actions and the total points, which lead to the report. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useRecords } from '@/components/hooks/use-member';
+import { AppText } from '@/components/ui/AppText';
+import { Hills } from '@/components/ui/Hills';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { createThemedStyles, getCardShadow } from '@/components/ui/theme';
+import { TODAY_STRINGS } from '@/constants/strings/today';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
+import { isLowMood, listMoodEntriesOnDates } from '@/lib/mood/mood-entries';
+import { computeTotalPoints, countActionsOnDate } from '@/lib/progress/points';
+
+import { DailyProgressIllustration } from './DailyProgressIllustration';
+
+export function DailyProgress(): ReactNode {
+  const styles = useStyles();
+  const today = useDeviceState(({ appDate }) => appDate);
+  const completedActionCount = useRecords((collections) => countActionsOnDate(collections, today));
+  const lowMoodCount = useRecords(
+    ({ moodEntry }) =>
+      listMoodEntriesOnDates(moodEntry, [today]).filter(({ content }) => content && isLowMood(content.score))
+        .length,
+  );
+  const pointsLabel = TODAY_STRINGS.formatPoints(useRecords(computeTotalPoints));
+
+  return (
+    <View style={styles.scene}>
+      <Hills />
+      <View style={styles.summary}>
+        <AppText variant="heading">{TODAY_STRINGS.formatWins(completedActionCount)}</AppText>
+        <Touchable
+          aria-label={pointsLabel}
+          accessibilityHint={TODAY_STRINGS.reportHint}
+          onPress={() => router.navigate('/report')}
+          style={styles.pointsTarget}
+        >
+          <View style={styles.points}>
+            <Icon name="sparkles" size={16} color="highlight" />
+            <AppText variant="captionStrong" color="onPrimaryContainer" style={styles.pointsLabel}>
+              {pointsLabel}
+            </AppText>
+            <Icon name="chevron-forward" size={14} color="onPrimaryContainer" />
+          </View>
+        </Touchable>
+      </View>
+      <DailyProgressIllustration
+        completedActionCount={completedActionCount}
+        celebratedActionCount={completedActionCount - lowMoodCount}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scene: {
+    minHeight: 108,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  summary: { flex: 1, alignSelf: 'center', alignItems: 'flex-start', gap: SPACING.xs },
+  pointsTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  points: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: getCardShadow(colors),
+  },
+  pointsLabel: { flexShrink: 1 },
+}));

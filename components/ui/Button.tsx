@@ -1,0 +1,79 @@
+/** A pill button. */
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { ColorRole } from '@/constants/palettes';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useTheme } from './theme';
+
+const VARIANT_ROLES = {
+  primary: { container: 'primary', content: 'onPrimary' },
+  tonal: { container: 'primaryContainer', content: 'onPrimaryContainer' },
+  text: { container: null, content: 'primary' },
+  support: { container: 'support', content: 'onPrimary' },
+  supportSurface: { container: 'surface', content: 'support' },
+  destructive: { container: 'destructive', content: 'onPrimary' },
+  onFeature: { container: 'onFeature', content: 'featureEnd' },
+  onFeatureTonal: { container: 'featureInset', content: 'onFeature' },
+} satisfies Record<string, { container: ColorRole | null; content: ColorRole }>;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof VARIANT_ROLES;
+  icon?: IconName;
+  isCompact?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isBusy,
+  disabled,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { container, content } = VARIANT_ROLES[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      {...props}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        container && { backgroundColor: colors[container] },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isBusy && <Icon name={icon} color={content} />}
+      <AppText variant={isCompact ? 'bodyStrong' : 'button'} color={content} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+  compact: { minHeight: MIN_TOUCH_TARGET + 2 },
+  label: { flexShrink: 1 },
+});
