@@ -1,0 +1,19 @@
+/** Stands in for the share sheet with a download, and for the document picker with a file input. */
+import type { FileSharing } from '@/lib/services/file-sharing';
+import { getDocumentAsync } from 'expo-document-picker';
+
+
+export const browserFileSharing: FileSharing = {
+  async shareFile({ name, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+  },
+};

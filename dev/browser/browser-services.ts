@@ -1,0 +1,65 @@
+/** Stand-ins for what a browser lacks. Its secrets are not protected, so it is for sample data only. */
+import { createPortableServices } from '@/adapters/portable-services';
+import { textSharing } from '@/adapters/text-sharing';
+import { unavailableBilling } from '@/adapters/unavailable-billing';
+import { urlOpener } from '@/adapters/url-opener';
+import type { Services } from '@/lib/services';
+import type { NetworkMonitor } from '@/lib/services/device';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, del, delMany, get, keys, set, setMany } from 'idb-keyval';
+
+import { FakeDeviceLock } from '@/dev/fakes/fake-device-lock';
+import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
+
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileSharing } from './browser-file-sharing';
+import { browserPdfSharing } from './browser-pdf-sharing';
+
+const networkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    addEventListener('online', () => listener(true), { signal: controller.signal });
+    addEventListener('offline', () => listener(false), { signal: controller.signal });
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};
+
+export function createBrowserServices(apiUrl: string): Services {
+  const records = createStore('pebblestep-records', 'values');
+  const secrets = createStore('pebblestep-secrets', 'values');
+  return {
+    ...createPortableServices(apiUrl),
+    billing: unavailableBilling,
+    calendarSource: null,
+    DateTimePicker: BrowserDateTimePicker,
+    deviceLock: new FakeDeviceLock(),
+    fileSharing: browserFileSharing,
+    haptics: { playSelection: () => undefined, playSuccess: () => undefined },
+    networkMonitor,
+    notifier: new RecordingNotifier(),
+    pdfSharing: browserPdfSharing,
+    recordStorage: {
+      getItem: async (key) => (await get<string>(key, records)) ?? null,
+      getAllKeys: () => keys<string>(records),
+      multiSet: (entries) => setMany(entries, records),
+      multiRemove: (removedKeys) => delMany(removedKeys, records),
+    },
+    screenWakeLock: { acquireLock: () => () => undefined },
+    secretStorage: {
+      getSecret: async (name) => (await get<string>(name, secrets)) ?? null,
+      setSecret: (name, value) => set(name, value, secrets),
+      deleteSecret: (name) => del(name, secrets),
+    },
+    settingsStorage: AsyncStorage,
+    textSharing: {
+      copyText: textSharing.copyText,
+      async shareText(text) {
+        await browserFileSharing.shareFile({ name: 'pebblestep.txt', mimeType: 'text/plain', text });
+        return true;
+      },
+    },
+    urlOpener,
+  };
+}

@@ -1,0 +1,63 @@
+/** The words in the sample members' records. */
+
+const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+export const SAMPLE_HABITS = [
+  { name: 'Medicine', icon: 'medkit', weekdays: EVERY_DAY, checkTime: '08:12', checkRate: 0.96 },
+  { name: 'Wake early', icon: 'alarm', weekdays: [1, 2, 3, 4, 5], checkTime: '07:05', checkRate: 0.85 },
+  { name: 'Drink water', icon: 'water', weekdays: EVERY_DAY, checkTime: '11:30', checkRate: 0.8 },
+  { name: 'Short walk', icon: 'walk', weekdays: EVERY_DAY, checkTime: '17:40', checkRate: 0.6 },
+  { name: 'Read a page', icon: 'book', weekdays: EVERY_DAY, checkTime: '21:30', checkRate: 0.9 },
+  { name: 'Stretch', icon: 'barbell', weekdays: EVERY_DAY, checkTime: '07:30', checkRate: 0.9 },
+  { name: 'Feed the cat', icon: 'paw', weekdays: EVERY_DAY, checkTime: '07:45', checkRate: 1 },
+  { name: 'Wind down', icon: 'bed', weekdays: EVERY_DAY, checkTime: '22:15', checkRate: 0.9 },
+];
+
+export const SAMPLE_OPEN_TASKS = [
+  { title: 'Reply to school', dueInDays: 0, steps: [] },
+  {
+    title: 'Book the dentist',
+    dueInDays: 0,
+    steps: ['Check which days I’m free', 'Find the number', 'Make the call'],
+  },
+  { title: 'Return library books', dueInDays: 2, steps: [] },
+  { title: 'Water the plants', dueInDays: null, steps: [] },
+  { title: 'Sort the post', dueInDays: null, steps: [] },
+];
+
+export const SAMPLE_DONE_TASK_TITLES = [
+  'Pay the phone bill',
+  'Send the form back',
+  'Take out the recycling',
+  'Pick up the parcel',
+  'Message Alex',
+  'Buy bread and milk',
+  'Change the sheets',
+  'Order more tea',
+];
+
+export const SAMPLE_MOOD_NOTES = {
+  1: ['Too much noise, too many tabs open.'],
+  2: ['Stayed up scrolling. Foggy.', 'Lost my keys again and ran late.'],
+  3: ['A bit of everything today.', 'Slow start, got going after lunch.'],
+  4: ['Slept through for once. Coffee on the balcony.', 'A walk helped more than I expected.'],
+  5: ['Finished the thing I’d been putting off!'],
+};
+
+export const SAMPLE_JOURNAL_TOPICS = [
+  {
+    userText: 'I put off one email all day, and then it took four minutes.',
+    aiText: 'Starting is often the heaviest part. What helped you begin in the end?',
+    summary: 'You noticed that starting the email was harder than writing it.',
+  },
+  {
+    userText: 'Everything felt loud today. I hid in the kitchen for a bit.',
+    aiText: 'That sounds tiring, and stepping away was a kind move. How do you feel now?',
+    summary: 'The day felt loud, and you gave yourself a quiet break.',
+  },
+  {
+    userText: 'I went for a walk with my sister and didn’t look at my phone once.',
+    aiText: 'That sounds like a good stretch of time. What did you enjoy most?',
+    summary: 'You enjoyed a phone-free walk with your sister.',
+  },
+];

@@ -1,0 +1,23 @@
+/** Repeatable random values for sample data, benchmarks and fault schedules. */
+import { hashString } from '@/lib/hash';
+
+export interface SeededRandom {
+  /** From 0 inclusive to 1 exclusive. */
+  getFraction(): number;
+  pickItem<Item>(items: readonly Item[]): Item;
+  generateUuid(): string;
+}
+
+export function createSeededRandom(seed: number | string): SeededRandom {
+  let callCount = 0;
+  const getUint32 = (): number => hashString(`${(callCount += 1)}/${seed}`);
+  return {
+    getFraction: () => getUint32() / 2 ** 32,
+    pickItem: <Item>(items: readonly Item[]) =>
+      items[Math.floor((getUint32() / 2 ** 32) * items.length)] as Item,
+    generateUuid: () =>
+      Array.from({ length: 4 }, () => getUint32().toString(16).padStart(8, '0'))
+        .join('')
+        .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-4$3-8$4-$5'),
+  };
+}

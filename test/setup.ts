@@ -1,0 +1,1 @@
+afterEach(() => setTimeZone('Europe/London'));
