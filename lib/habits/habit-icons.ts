@@ -1,0 +1,23 @@
+/** The icons that a habit can have, as Ionicons base names. */
+
+export const HABIT_ICONS = [
+  'walk',
+  'water',
+  'medkit',
+  'alarm',
+  'bed',
+  'nutrition',
+  'book',
+  'barbell',
+  'brush',
+  'musical-notes',
+  'paw',
+  'heart',
+] as const;
+
+export type HabitIcon = (typeof HABIT_ICONS)[number];
+
+/** An icon that only a newer release knows reads as the heart. */
+export function parseHabitIcon(icon: string): HabitIcon {
+  return HABIT_ICONS.find((knownIcon) => knownIcon === icon) ?? 'heart';
+}
