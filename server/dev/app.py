@@ -17,6 +17,8 @@ from pebblestep.settings import LanguageModelSettings, Settings
 
 # The preview is served from this machine, by name or by its address on the local network.
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|(127|10|172\.(1[6-9]|2[0-9]|3[01])|192\.168)(\.[0-9]+)+):[0-9]+"
+# Browser tests and benchmarks create thousands of accounts and requests from one client.
+DEV_REQUESTS_PER_MINUTE = 10_000_000
 
 
 def create_dev_settings(database_url: str) -> Settings:
@@ -24,6 +26,8 @@ def create_dev_settings(database_url: str) -> Settings:
         database_url=database_url,
         token_secret="development-only-token-secret-0123456789",  # noqa: S106 - not a real secret
         data_encryption_secret="development-only-data-secret-0123456789",  # noqa: S106 - not a real secret
+        sign_in_requests_per_minute=DEV_REQUESTS_PER_MINUTE,
+        session_requests_per_minute=DEV_REQUESTS_PER_MINUTE,
     )
 
 

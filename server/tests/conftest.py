@@ -1,3 +1,4 @@
+import asyncpg
 import httpx
 import pytest
 
@@ -8,7 +9,7 @@ from pebblestep.app import create_app
 from pebblestep.database import Base, DatabaseUnreachableError
 from pebblestep.services import Services
 from tests.fakes import CannedLanguageModel, FakeClock, RecordingMailer
-from tests.helpers import EMAIL, build_auth_headers, sign_in
+from tests.helpers import EMAIL, OTHER_EMAIL, build_auth_headers, sign_in
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -18,6 +19,14 @@ def database_url():
             yield url
     except DatabaseUnreachableError as error:
         pytest.exit(str(error), returncode=1)
+
+
+@pytest.fixture
+async def database(database_url):
+    """A connection outside the application's pool."""
+    connection = await asyncpg.connect(database_url)
+    yield connection
+    await connection.close()
 
 
 @pytest.fixture
@@ -41,10 +50,15 @@ def purchase_verifier():
 
 
 @pytest.fixture
-async def app(database_url, clock, mailer, language_model, purchase_verifier):
-    app = create_app(
-        create_dev_settings(database_url), Services(clock, mailer, language_model, purchase_verifier)
-    )
+def settings(request, database_url):
+    """The development settings, with the overrides of `@pytest.mark.settings(name=value)`."""
+    marker = request.node.get_closest_marker("settings")
+    return create_dev_settings(database_url).model_copy(update=marker.kwargs if marker else {})
+
+
+@pytest.fixture
+async def app(settings, clock, mailer, language_model, purchase_verifier):
+    app = create_app(settings, Services(clock, mailer, language_model, purchase_verifier))
     async with app.router.lifespan_context(app):
         async with app.state.context.engine.begin() as connection:
             for table in Base.metadata.sorted_tables:
@@ -64,7 +78,20 @@ async def client(app):
 
 
 @pytest.fixture
-async def member_client(client, mailer):
+async def tokens(client, mailer):
+    return await sign_in(client, mailer, EMAIL)
+
+
+@pytest.fixture
+def member_client(client, tokens):
     """`client`, signed in as EMAIL."""
-    client.headers.update(build_auth_headers(await sign_in(client, mailer, EMAIL)))
+    client.headers.update(build_auth_headers(tokens))
     return client
+
+
+@pytest.fixture
+async def other_member_client(app, mailer):
+    """A second client, signed in as OTHER_EMAIL."""
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test") as client:
+        client.headers.update(build_auth_headers(await sign_in(client, mailer, OTHER_EMAIL)))
+        yield client

@@ -1,8 +1,12 @@
 """Requests and queries that many tests share."""
 
+import asyncio
+
 from pebblestep.database import Base
 
 EMAIL = "sam@example.com"
+OTHER_EMAIL = "alex@example.com"
+TIMEOUT_SECONDS = 60
 
 
 async def sign_in(client, mailer, email=EMAIL):
@@ -31,3 +35,16 @@ async def dump_database(context):
             table.name: repr([tuple(row) for row in await connection.execute(table.select())])
             for table in Base.metadata.sorted_tables
         }
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+async def wait_until(check_condition):
+    """Polls an async function until it returns a truthy value, and returns that value."""
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if result := await check_condition():
+                return result
+            await asyncio.sleep(0.02)

@@ -1,7 +1,9 @@
 """Assembles the FastAPI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import timedelta
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -16,9 +18,12 @@ from pebblestep.database import create_engine
 from pebblestep.errors import ErrorResponse, register_error_handlers
 from pebblestep.jobs import create_scheduler
 from pebblestep.journal.router import router as journal_router
+from pebblestep.rate_limits.in_memory import InMemoryRateLimiter
+from pebblestep.rate_limits.limit import RateLimit
 from pebblestep.services import Services
 from pebblestep.settings import Settings
 from pebblestep.sync.field_cipher import FieldCipher
+from pebblestep.sync.notifications import ChangeListener
 from pebblestep.sync.router import router as sync_router
 
 
@@ -27,7 +32,10 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     scheduler = create_scheduler(context)
     scheduler.start()
+    listener_task = asyncio.create_task(context.change_listener.listen_forever())
     yield
+    listener_task.cancel()
+    await asyncio.wait([listener_task])
     scheduler.shutdown()
     await context.engine.dispose()
 
@@ -58,5 +66,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         field_cipher=FieldCipher(settings.data_encryption_secret.get_secret_value()),
+        change_listener=ChangeListener(settings.database_url),
+        session_rate_limiter=InMemoryRateLimiter(
+            RateLimit("requests_per_session", settings.session_requests_per_minute, timedelta(minutes=1))
+        ),
     )
     return app

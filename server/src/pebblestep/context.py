@@ -7,9 +7,11 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
+from pebblestep.rate_limits.in_memory import InMemoryRateLimiter
 from pebblestep.services import Services
 from pebblestep.settings import Settings
 from pebblestep.sync.field_cipher import FieldCipher
+from pebblestep.sync.notifications import ChangeListener
 
 
 @dataclass(frozen=True)
@@ -19,6 +21,8 @@ class AppContext:
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
     field_cipher: FieldCipher
+    change_listener: ChangeListener
+    session_rate_limiter: InMemoryRateLimiter
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -59,6 +59,11 @@ class AccountDeletedError(ApiError):
         super().__init__(410, "account_deleted", "The account was deleted")
 
 
+class DatabaseUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(503, "database_unavailable", "The database is unavailable")
+
+
 def create_error_response(error: ApiError, detail: list[FieldError] | None = None) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=str(error), detail=detail or [])
     headers = {}
@@ -80,7 +85,7 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
     logger.error("Database error in %s %s", request.method, request.url.path, exc_info=error)
-    return create_error_response(ApiError(503, "database_unavailable", "The database is unavailable"))
+    return create_error_response(DatabaseUnavailableError())
 
 
 def register_error_handlers(app: FastAPI) -> None:

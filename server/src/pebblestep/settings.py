@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, HttpUrl, SecretStr
+from pydantic import AfterValidator, HttpUrl, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -30,6 +30,10 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     token_secret: StrongSecret
     data_encryption_secret: StrongSecret
+    # Per IP address and route. A school or a mobile carrier puts many phones behind one address.
+    sign_in_requests_per_minute: PositiveInt = 60
+    session_requests_per_minute: PositiveInt = 1200
+    max_records_per_account: PositiveInt = 1_000_000
 
 
 class SmtpSettings(BaseSettings):

@@ -3,13 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from pebblestep.accounts.models import AccountTombstone, User
 from pebblestep.accounts.schemas import Profile
 from pebblestep.context import AppContext
 from pebblestep.errors import AccountDeletedError
+from pebblestep.sync.notifications import build_notify_call
 
 
 def build_profile(context: AppContext, user: User) -> Profile:
@@ -51,3 +52,4 @@ async def delete_account(context: AppContext, user_id: UUID) -> None:
             .values(id=user_id, deleted_at=context.services.clock.get_time())
             .on_conflict_do_nothing()
         )
+        await session.execute(select(build_notify_call(user_id)))

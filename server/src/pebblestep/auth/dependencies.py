@@ -1,13 +1,13 @@
-"""Resolves the bearer token of a request to its user."""
+"""Identifies the sender of a request."""
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from pebblestep.accounts.models import User
-from pebblestep.auth.service import authenticate_user
-from pebblestep.auth.tokens import TokenClaims, decode_token
+from pebblestep.auth.service import accept_token, authenticate_user
+from pebblestep.auth.tokens import TokenClaims
 from pebblestep.context import Context
 from pebblestep.errors import ApiError
 
@@ -17,7 +17,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 async def get_access_claims(context: Context, credentials: BearerCredentials) -> TokenClaims:
     if credentials is None:
         raise ApiError(401, "invalid_token", "The Authorization header has no bearer token")
-    return decode_token(context, credentials.credentials, "access")
+    return accept_token(context, credentials.credentials, "access")
 
 
 AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
@@ -29,3 +29,10 @@ async def get_current_user(context: Context, claims: AccessClaims) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_client_host(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientHost = Annotated[str, Depends(get_client_host)]

@@ -1,11 +1,10 @@
 """Sign-in routes."""
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends
 
 from pebblestep.auth import codes, service
-from pebblestep.auth.dependencies import AccessClaims, get_current_user
+from pebblestep.auth.dependencies import AccessClaims, ClientHost, get_current_user
 from pebblestep.auth.schemas import CodeRequest, RefreshRequest, TokenPair, VerifyRequest
-from pebblestep.auth.tokens import decode_token
 from pebblestep.context import Context
 from pebblestep.errors import ApiError
 
@@ -13,23 +12,23 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/code", status_code=204)
-async def request_code(body: CodeRequest, request: Request, context: Context) -> None:
-    client_host = request.client.host if request.client else "unknown"
+async def request_code(body: CodeRequest, client_host: ClientHost, context: Context) -> None:
     await codes.send_code(context, body.email, client_host)
 
 
 @router.post("/verify")
-async def verify_code(body: VerifyRequest, context: Context) -> TokenPair:
-    if not await codes.consume_code(context, body.email, body.code):
+async def verify_code(body: VerifyRequest, client_host: ClientHost, context: Context) -> TokenPair:
+    if not await codes.consume_code(context, body.email, body.code, client_host):
         raise ApiError(401, "invalid_code", "code is wrong or has expired")
     return await service.start_auth_session(context, body.email)
 
 
 @router.post("/refresh")
 async def refresh_tokens(body: RefreshRequest, context: Context) -> TokenPair:
-    return await service.extend_auth_session(context, decode_token(context, body.refresh_token, "refresh"))
+    claims = service.accept_token(context, body.refresh_token, "refresh")
+    return await service.extend_auth_session(context, claims)
 
 
 @router.post("/logout", status_code=204, dependencies=[Depends(get_current_user)])
 async def revoke_tokens(claims: AccessClaims, context: Context) -> None:
-    await service.revoke_auth_session(context, claims.auth_session_id)
+    await service.revoke_auth_session(context, claims)

@@ -1,7 +1,5 @@
 """Starts, checks, extends and revokes auth sessions."""
 
-from uuid import UUID
-
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pebblestep.accounts.models import AccountTombstone, User
 from pebblestep.auth.models import AuthSession
 from pebblestep.auth.schemas import TokenPair
-from pebblestep.auth.tokens import TOKEN_LIFETIMES, TokenClaims, create_token_pair
+from pebblestep.auth.tokens import TOKEN_LIFETIMES, TokenClaims, TokenKind, create_token_pair, decode_token
 from pebblestep.context import AppContext
 from pebblestep.errors import AccountDeletedError, ApiError
+from pebblestep.sync.notifications import build_notify_call
 
 
 async def start_auth_session(context: AppContext, email: str) -> TokenPair:
@@ -25,6 +24,14 @@ async def start_auth_session(context: AppContext, email: str) -> TokenPair:
     return create_token_pair(context, auth_session)
 
 
+def accept_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
+    """Checks the signature and the request rate, neither of which reads the database."""
+    claims = decode_token(context, token, kind)
+    # Counting per account would let a revoked token use up the limit of the member's other phones.
+    context.session_rate_limiter.enforce_limit(claims.auth_session_id, context.services.clock.get_time())
+    return claims
+
+
 async def create_rejection_error(session: AsyncSession, claims: TokenClaims) -> ApiError:
     if await session.get(AccountTombstone, claims.user_id):
         return AccountDeletedError()
@@ -32,25 +39,28 @@ async def create_rejection_error(session: AsyncSession, claims: TokenClaims) -> 
 
 
 async def authenticate_user(context: AppContext, claims: TokenClaims) -> User:
+    now = context.services.clock.get_time()
     async with context.session_factory() as session:
         user = await session.scalar(
             select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
         )
-        if user is None or claims.is_expired:
+        if user is None or claims.expires_at <= now:
             raise await create_rejection_error(session, claims)
         return user
 
 
 async def extend_auth_session(context: AppContext, claims: TokenClaims) -> TokenPair:
     """Leaves the presented refresh token valid, so a lost response signs nobody out."""
+    now = context.services.clock.get_time()
     async with context.session_factory.begin() as session:
         auth_session = await session.get(AuthSession, claims.auth_session_id, with_for_update=True)
-        if auth_session is None or claims.is_expired:
+        if auth_session is None or claims.expires_at <= now:
             raise await create_rejection_error(session, claims)
-        auth_session.expires_at = context.services.clock.get_time() + TOKEN_LIFETIMES["refresh"]
+        auth_session.expires_at = now + TOKEN_LIFETIMES["refresh"]
     return create_token_pair(context, auth_session)
 
 
-async def revoke_auth_session(context: AppContext, auth_session_id: UUID) -> None:
+async def revoke_auth_session(context: AppContext, claims: TokenClaims) -> None:
     async with context.session_factory.begin() as session:
-        await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+        await session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))
+        await session.execute(select(build_notify_call(claims.user_id)))

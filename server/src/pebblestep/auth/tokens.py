@@ -1,7 +1,7 @@
 """Signs and checks access and refresh tokens."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -25,7 +25,7 @@ TOKEN_LIFETIMES: dict[TokenKind, timedelta] = {
 class TokenClaims:
     user_id: UUID
     auth_session_id: UUID
-    is_expired: bool
+    expires_at: datetime
 
 
 def load_signing_key(context: AppContext) -> jwt.Key:
@@ -50,7 +50,7 @@ def create_token_pair(context: AppContext, auth_session: AuthSession) -> TokenPa
 
 
 def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
-    """Reports expiry instead of raising, because a deleted account answers 410 to an expired token too."""
+    """Leaves expiry to the caller, because a deleted account answers 410 to an expired token too."""
     try:
         claims = jwt.decode(
             token,
@@ -64,5 +64,5 @@ def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaim
     return TokenClaims(
         user_id=UUID(claims["sub"]),
         auth_session_id=UUID(claims["sid"]),
-        is_expired=claims["exp"] <= context.services.clock.get_time().timestamp(),
+        expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )

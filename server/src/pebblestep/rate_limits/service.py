@@ -1,28 +1,22 @@
-"""Fixed-window rate limiting."""
+"""Fixed-window rate limiting across all server processes."""
 
-from dataclasses import dataclass
-from datetime import timedelta
-
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 
 from pebblestep.context import AppContext
-from pebblestep.errors import ApiError
 from pebblestep.hashing import compute_keyed_hash
+from pebblestep.rate_limits.limit import RateLimit, RateLimitExceededError
 from pebblestep.rate_limits.models import RateLimitCounter
 
 
-@dataclass(frozen=True)
-class RateLimit:
-    name: str
-    max_request_count: int
-    window: timedelta
+def compute_counter_key(context: AppContext, limit: RateLimit, subject: str) -> str:
+    return compute_keyed_hash(context, f"{limit.name}:{subject}")
 
 
 async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: str) -> None:
     """Counts one request by `subject`, and raises a 429 once the count exceeds `limit`."""
     now = context.services.clock.get_time()
-    key = compute_keyed_hash(context, f"{limit.name}:{subject}")
+    key = compute_counter_key(context, limit, subject)
     window_ends_at = now + limit.window
     has_window_ended = RateLimitCounter.window_ends_at <= now
     statement = (
@@ -42,9 +36,13 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: str
     async with context.session_factory.begin() as session:
         counter = (await session.scalars(statement)).one()
     if counter.request_count > limit.max_request_count:
-        raise ApiError(
-            429,
-            "rate_limited",
-            f"{limit.name} allows {limit.max_request_count} requests per {limit.window}",
-            retry_after=counter.window_ends_at - now,
+        raise RateLimitExceededError(limit, retry_after=counter.window_ends_at - now)
+
+
+async def decrement_request_count(context: AppContext, limit: RateLimit, subject: str) -> None:
+    async with context.session_factory.begin() as session:
+        await session.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key == compute_counter_key(context, limit, subject))
+            .values(request_count=RateLimitCounter.request_count - 1)
         )

@@ -2,11 +2,11 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, WebSocket
 
 from pebblestep.auth.dependencies import CurrentUser
 from pebblestep.context import Context
-from pebblestep.sync import service
+from pebblestep.sync import events, service
 from pebblestep.sync.cursor import CURSOR_PATTERN, Cursor, parse_cursor
 from pebblestep.sync.schemas import PullResponse, PushRequest
 
@@ -24,3 +24,8 @@ async def pull_records(
 ) -> PullResponse:
     cursor = parse_cursor(since) if since else Cursor(user.sync_epoch, revision=0)
     return await service.list_changes(context, user, cursor)
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, context: Context) -> None:
+    await events.serve_connection(websocket, context)

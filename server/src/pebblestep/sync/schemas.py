@@ -18,3 +18,9 @@ class PullResponse(ApiModel):
     has_more: bool
     progress: float = Field(description="The fraction of the account's revisions up to `cursor`.")
     server_time: Timestamp
+
+
+class SubscribeMessage(ApiModel):
+    """The first message on the WebSocket. A token in the URL would reach proxy logs."""
+
+    access_token: str

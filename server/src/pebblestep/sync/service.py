@@ -13,6 +13,7 @@ from pebblestep.context import AppContext
 from pebblestep.errors import AccountDeletedError, ApiError
 from pebblestep.sync.cursor import Cursor, format_cursor
 from pebblestep.sync.models import RecordRow
+from pebblestep.sync.notifications import build_notify_call
 from pebblestep.sync.record_schemas import Record
 from pebblestep.sync.registry import RECORD_TYPES, decode_row, encode_row
 from pebblestep.sync.schemas import PullResponse
@@ -37,7 +38,7 @@ async def store_records(context: AppContext, user_id: UUID, records: Sequence[Re
             update(User)
             .where(User.id == user_id)
             .values(sync_revision=User.sync_revision + len(records))
-            .returning(User.sync_revision)
+            .returning(User.sync_revision, build_notify_call(user_id))
         )
         if last_revision is None:
             raise AccountDeletedError()
