@@ -13,6 +13,10 @@ export type CalendarScenario = 'events' | 'empty' | 'denied' | 'expired';
 export class FakeCalendarSource implements CalendarSource {
   scenario: CalendarScenario = 'events';
 
+  setScenario(scenario: CalendarScenario): void {
+    this.scenario = scenario;
+  }
+
   async requestAccess(): Promise<boolean> {
     if (this.scenario === 'expired') this.scenario = 'events';
     return this.scenario !== 'denied';

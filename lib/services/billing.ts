@@ -11,6 +11,7 @@ export interface Entitlement {
   planId: string;
   /** What the server's `PurchaseVerifier` checks. */
   receipt: string;
+  /** When access ends, in the format of `toISOString`. A refund moves it to the time of the refund. */
   expiresAt: string;
 }
 
