@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocalSetting } from '@/components/hooks/use-member';
 import { HelpBar } from '@/components/navigation/HelpBar';
 import { MoodReminderSettings } from '@/components/reminders/MoodReminderSettings';
+import { NotificationPermissionNotice } from '@/components/reminders/NotificationPermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
@@ -23,6 +24,7 @@ export default function ReminderSetupScreen(): ReactNode {
         {STRINGS.message}
       </PageIntro>
       <MoodReminderSettings />
+      <NotificationPermissionNotice />
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ export const REMINDER_STRINGS = {
   morningReminder: 'Morning reminder',
   eveningReminder: 'Evening reminder',
   formatTimeHint: (time: string) => `${time} · tap to change`,
-  offHint: 'Off · tap to pick a time',
   permissionDenied: {
     title: 'Notifications are off',
     message: 'Turn them on for Pebblestep in your phone’s settings to get reminders.',
@@ -19,6 +18,7 @@ export const REMINDER_STRINGS = {
     title: 'We couldn’t set your reminders',
     message: 'Your times are saved, but this phone may not ring for them yet.',
   },
+  snoozeObsolete: 'There’s nothing left to do for that reminder.',
   snoozeError: 'We couldn’t set that reminder. Check notifications in your phone’s settings.',
   formatSnoozed: (minutes: number) => `We’ll remind you in ${minutes} minutes`,
   exactAlarm: {
@@ -27,8 +27,8 @@ export const REMINDER_STRINGS = {
   },
   // A lock screen shows these, so they hold no mood and, unless the user chose that, no habit name.
   notifications: {
-    morning: { title: 'Good morning', body: 'Got a few seconds to check in?' },
-    evening: { title: 'Good evening', body: 'A quick check-in, whenever you’re ready.' },
+    morning: { title: 'Morning check-in', body: 'Got a few seconds for yourself?' },
+    evening: { title: 'Evening check-in', body: 'One tap, whenever you’re ready.' },
     unnamedHabit: { title: 'One small step', body: 'It’s time for one of your habits.' },
     namedHabitBody: 'Now is a good moment.',
   },

@@ -12,7 +12,7 @@ export const listHabits = memoizeByReference((habits: Collection<Habit>): readon
   ),
 );
 
-function getHabitCheckId(habitId: string, date: IsoDate): string {
+export function getHabitCheckId(habitId: string, date: IsoDate): string {
   return `${habitId}:${date}`;
 }
 

@@ -53,6 +53,17 @@ export function isEditableDate(date: IsoDate, today: IsoDate): boolean {
   return date <= today && date >= shiftDate(today, -BACKFILL_DAY_COUNT);
 }
 
+/** A rest day can be checked, which ends the rest day. */
+export function canCheckHabit(
+  habit: Habit,
+  checks: Collection<HabitCheck>,
+  date: IsoDate,
+  today: IsoDate,
+): boolean {
+  const status = getHabitDayStatus(habit, checks, date);
+  return (status === 'open' || status === 'rest') && isEditableDate(date, today);
+}
+
 /** Makes `weekdays` the schedule from `startDate` on, and leaves earlier days as they were. */
 export function reviseSchedule(
   history: ScheduleHistory,

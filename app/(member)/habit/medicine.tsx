@@ -1,0 +1,2 @@
+/** The Medicine starter. */
+export { MedicineForm as default } from '@/components/habits/MedicineForm';

@@ -1,0 +1,88 @@
+import { listDatesEndingOn, shiftDate } from '@/lib/app-date';
+import { buildHabit, buildHabitCheck, EVERY_DAY, TODAY } from '@/test/builders';
+
+import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
+import { captureState, SCREENSHOT_TIME } from '../support/capture';
+
+const LONGEST_NAME = 'Put tomorrow’s clothes out before my bed';
+
+function buildChecks(habit, daysAgo, checkCount) {
+  return listDatesEndingOn(shiftDate(TODAY, -daysAgo), checkCount).map((date) =>
+    buildHabitCheck(habit, date),
+  );
+}
+
+test('first habits', async ({ page }) => {
+  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
+  await navigateTo(page, '/habits');
+  await captureState(page, 'habits/empty');
+  await pressButton(page, 'Add Medicine');
+  await page.getByRole('switch', { name: 'Midday' }).click();
+  await captureState(page, 'habits/medicine');
+  await page.evaluate(() => demo.services.notifier.setPermission('denied'));
+  await pressButton(page, 'Add 2 habits');
+  await captureState(page, 'habits/notifications-denied');
+});
+
+test('habit form', async ({ page }) => {
+  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
+  await navigateTo(page, '/habit/edit');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Short walk');
+  for (const name of ['Saturday', 'Sunday']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+  await captureState(page, 'habits/form');
+  await page.getByRole('textbox', { name: 'Name' }).fill(`${LONGEST_NAME}time`);
+  for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
+    await page.getByRole('checkbox', { name }).click();
+  await pressButton(page, 'Close');
+  await navigateTo(page, '/habit/edit');
+  await pressButton(page, 'Add habit');
+  await captureState(page, 'habits/form-draft-with-errors');
+});
+
+test('habit list and month view', async ({ page }) => {
+  await openAsMember(page, { now: SCREENSHOT_TIME });
+  await captureState(page, 'habits/today-chips', { extraHeight: 350 });
+  await navigateTo(page, '/habits');
+  await captureState(page, 'habits/list');
+  await pressButton(page, 'More for Short walk');
+  await captureState(page, 'habits/menu');
+  await pressButton(page, 'Month and total');
+  await page.getByText('Recent days').waitFor();
+  await captureState(page, 'habits/month', { extraHeight: 250 });
+  await pressButton(page, 'More for Short walk');
+  await pressButton(page, 'Delete');
+  await page.getByText('Delete this habit?').waitFor();
+  await captureState(page, 'habits/delete-confirmation');
+  await pressButton(page, 'Delete habit');
+  await page.getByRole('button', { name: 'Add a habit' }).waitFor();
+  await navigateTo(page, '/habit/unknown');
+  await captureState(page, 'habits/not-found');
+});
+
+test('fresh start, rest day, not due and paused', async ({ page }) => {
+  const reset = buildHabit({ name: LONGEST_NAME, icon: 'bed', startDate: '2026-12-01' });
+  const resting = buildHabit({ name: 'Stretch', icon: 'barbell', startDate: '2026-12-02' });
+  const notDue = buildHabit({ name: 'Call Mum', icon: 'heart', weekdays: [0] });
+  const paused = buildHabit({
+    name: 'Piano',
+    icon: 'musical-notes',
+    archived: true,
+    scheduleHistory: [
+      { startDate: '2026-12-01', weekdays: EVERY_DAY },
+      { startDate: shiftDate(TODAY, -2), weekdays: [] },
+    ],
+  });
+  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
+  await saveRecords(page, [
+    ...[reset, ...buildChecks(reset, 2, 5)],
+    ...[resting, ...buildChecks(resting, 1, 4)],
+    buildHabitCheck(resting, TODAY, { done: false, checkedAt: null, isRestDay: true }),
+    ...[notDue, ...buildChecks(notDue, 4, 1)],
+    ...[paused, ...buildChecks(paused, 3, 6)],
+  ]);
+  await navigateTo(page, '/habits');
+  await captureState(page, 'habits/fresh-start-rest-not-due-paused', { extraHeight: 300 });
+  await navigateTo(page, `/habit/${reset.id}`);
+  await captureState(page, 'habits/month-longest-name');
+});
