@@ -11,4 +11,4 @@ class LanguageModelError(Exception):
 
 class LanguageModel(Protocol):
     async def generate_text(self, instruction: str, messages: list[ChatMessage]) -> str:
-        """Returns non-empty text, or raises `LanguageModelError`."""
+        """Answers the last message, a user's, with non-empty text, or raises `LanguageModelError`."""

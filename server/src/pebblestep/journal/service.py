@@ -6,11 +6,12 @@ from datetime import timedelta
 from pebblestep.accounts.models import User
 from pebblestep.context import AppContext
 from pebblestep.errors import ApiError
-from pebblestep.journal.instructions import REPLY_INSTRUCTION, SUMMARY_INSTRUCTION
+from pebblestep.journal.instructions import REPLY_INSTRUCTION, SUMMARY_INSTRUCTION, SUMMARY_REQUEST
 from pebblestep.journal.language_model import LanguageModelError
 from pebblestep.journal.schemas import MAX_MESSAGE_LENGTH, ChatMessage
 from pebblestep.journal.usage import reserve_message
-from pebblestep.rate_limits.service import RateLimit, enforce_rate_limit
+from pebblestep.rate_limits.limit import RateLimit
+from pebblestep.rate_limits.service import enforce_rate_limit
 
 logger = logging.getLogger(__name__)
 
@@ -29,6 +30,8 @@ async def generate_text(context: AppContext, instruction: str, messages: list[Ch
 
 
 async def generate_reply(context: AppContext, user: User, messages: list[ChatMessage]) -> str:
+    if messages[-1].role != "user":
+        raise ApiError(422, "invalid_request", "body.messages: The last message must have role=user")
     await enforce_rate_limit(context, REPLIES_PER_USER, str(user.id))
     async with reserve_message(context, user):
         return await generate_text(context, REPLY_INSTRUCTION, messages)
@@ -36,4 +39,6 @@ async def generate_reply(context: AppContext, user: User, messages: list[ChatMes
 
 async def generate_summary(context: AppContext, user: User, messages: list[ChatMessage]) -> str:
     await enforce_rate_limit(context, SUMMARIES_PER_USER, str(user.id))
-    return await generate_text(context, SUMMARY_INSTRUCTION, messages)
+    # llama.cpp continues a trailing assistant message instead of writing a new one.
+    summary_request = ChatMessage(role="user", text=SUMMARY_REQUEST)
+    return await generate_text(context, SUMMARY_INSTRUCTION, [*messages, summary_request])
