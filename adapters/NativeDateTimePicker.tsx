@@ -1,5 +1,8 @@
 /** The platform's date and time picker: a dialog on Android, and a sheet around the control on iOS. */
-import PlatformPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import PlatformPicker, {
+  type AndroidNativeProps,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -18,7 +21,10 @@ function AndroidPicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const is24Hour = useDeviceState(({ locale }) => locale.uses24HourClock);
+  const { firstWeekday, uses24HourClock } = useDeviceState(({ locale }) => locale);
+  // The dialog outlives the render that opened it, so it calls the latest callbacks.
+  const confirmValue = useEffectEvent(onConfirm);
+  const cancelDialog = useEffectEvent(onCancel);
   // Opened once: the library's component reopens the dialog, losing the selection, on each render.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -26,14 +32,19 @@ function AndroidPicker({
       value: initialValue,
       minimumDate,
       maximumDate,
-      is24Hour,
-      onValueChange: (_event, value) => onConfirm(value),
-      onDismiss: onCancel,
+      is24Hour: uses24HourClock,
+      firstDayOfWeek: firstWeekday as AndroidNativeProps['firstDayOfWeek'],
+      onValueChange: (_event, value) => confirmValue(value),
+      onDismiss: () => cancelDialog(),
+      // Otherwise the caller would keep waiting for a dialog that never opened.
+      onError: () => cancelDialog(),
     }),
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    // It rejects only when the app has no activity, and so no dialog.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [mode]);
   return null;
 }
 

@@ -10,7 +10,8 @@ export const screenWakeLock: ScreenWakeLock = {
     // Each lock has its own tag, so releasing one leaves the others in force.
     lockCount += 1;
     const tag = `lock-${lockCount}`;
-    const activation = activateKeepAwakeAsync(tag);
-    return () => void activation.then(() => deactivateKeepAwake(tag));
+    // On Android both calls reject while the app has no activity, when there is no screen to keep on.
+    const activation = activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
   },
 };

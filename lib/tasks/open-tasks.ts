@@ -1,4 +1,5 @@
 /** The tasks that are still to do. */
+import type { IsoDate } from '@/lib/app-date';
 import { compareStrings } from '@/lib/arrays';
 import { memoizeByReference } from '@/lib/memoize';
 import { type Collection, createPartitionedQuery } from '@/lib/records/collection';
@@ -9,7 +10,7 @@ const queryOpenTasks = createPartitionedQuery((tasks: Task[]) =>
 );
 
 /** The id breaks a tie, so every phone shows the same order. */
-function compareOpenTasks(left: Task, right: Task): number {
+export function compareOpenTasks(left: Task, right: Task): number {
   return (
     Number(left.dueDate === null) - Number(right.dueDate === null) ||
     compareStrings(left.dueDate ?? '', right.dueDate ?? '') ||
@@ -22,3 +23,16 @@ function compareOpenTasks(left: Task, right: Task): number {
 export const listOpenTasks = memoizeByReference((tasks: Collection<Task>): readonly Task[] =>
   [...queryOpenTasks(tasks)].sort(compareOpenTasks),
 );
+
+export function getDueGroup({ dueDate }: Task, today: IsoDate): 'due' | 'upcoming' | 'undated' {
+  if (dueDate === null) return 'undated';
+  return dueDate <= today ? 'due' : 'upcoming';
+}
+
+export function listPastDueTasks(tasks: Collection<Task>, today: IsoDate): Task[] {
+  return listOpenTasks(tasks).filter(({ dueDate }) => dueDate !== null && dueDate < today);
+}
+
+export function findOpenTask(tasks: Collection<Task>, taskId: string | null): Task | undefined {
+  return listOpenTasks(tasks).find(({ id }) => id === taskId);
+}

@@ -1,0 +1,57 @@
+/** A task that is done, with its Restore button. */
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useMember } from '@/components/hooks/use-member';
+import { CheckCircle } from '@/components/ui/CheckCircle';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextLink } from '@/components/ui/TextLink';
+import { TASK_STRINGS } from '@/constants/strings/tasks';
+import { SPACING } from '@/constants/tokens';
+import type { Task } from '@/lib/records/types';
+import { describeDate } from '@/lib/tasks/task-description';
+import { restoreTask } from '@/store/task-actions';
+
+import { useDeleteAction } from './use-delete-action';
+
+const STRINGS = TASK_STRINGS.completed;
+
+interface CompletedTaskRowProps {
+  task: Task;
+  onOpenMenu(task: Task): void;
+}
+
+export const CompletedTaskRow = memo(function CompletedTaskRow({
+  task,
+  onOpenMenu,
+}: CompletedTaskRowProps): ReactNode {
+  const member = useMember();
+  const formatter = useDateFormatter();
+  const today = useDeviceState(({ appDate }) => appDate);
+  const deleteAction = useDeleteAction(task);
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          {...deleteAction}
+          title={task.title}
+          subtitle={task.doneDate ? describeDate(task.doneDate, today, formatter) : undefined}
+          leading={<CheckCircle isChecked />}
+          trailing={null}
+          onPress={() => onOpenMenu(task)}
+        />
+      </View>
+      <TextLink
+        label={STRINGS.restore}
+        aria-label={STRINGS.formatRestore(task.title)}
+        onPress={() => restoreTask(member, task)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, paddingRight: SPACING.sm },
+});
