@@ -14,7 +14,12 @@ const MAX_BLUR_INTENSITY = 1;
 
 export const deviceLock: DeviceLock = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
-  authenticateUser: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  // Android rejects instead of resolving when it cannot show the prompt.
+  authenticateUser: (promptMessage) =>
+    authenticateAsync({ promptMessage }).then(
+      ({ success }) => success,
+      () => false,
+    ),
   setAppSwitcherProtection(isEnabled) {
     // Android hides an app's preview only through FLAG_SECURE, which also blocks screenshots.
     if (Platform.OS === 'android') return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();

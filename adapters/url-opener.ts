@@ -7,7 +7,8 @@ export const urlOpener: UrlOpener = {
   // canOpenURL is not used: it answers false for any scheme that the native config does not list.
   openUrl: (url) =>
     openURL(url).then(
-      () => true,
+      // React Native resolves to false for `tel:` on an iOS simulator, although the type says true.
+      (result: boolean) => result !== false,
       () => false,
     ),
 };

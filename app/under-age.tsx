@@ -2,12 +2,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { HelplineCard } from '@/components/help/HelplineCard';
 import { HelpBar } from '@/components/navigation/HelpBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { Screen } from '@/components/ui/Screen';
+import { HELP_STRINGS } from '@/constants/strings/help';
 import { ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
+import { findChildHelpline } from '@/lib/help/hotlines';
 
 const STRINGS = ONBOARDING_STRINGS.underAge;
 
@@ -21,6 +24,11 @@ export default function UnderAgeScreen(): ReactNode {
       }
     >
       <IllustratedMessage title={STRINGS.title} message={STRINGS.message} />
+      <HelplineCard
+        title={HELP_STRINGS.childHelpline.title}
+        unlistedMessage={HELP_STRINGS.childHelpline.unlisted}
+        findHotline={findChildHelpline}
+      />
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {STRINGS.retryHint}
       </AppText>

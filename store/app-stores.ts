@@ -4,11 +4,13 @@ import type { Unsubscribe } from '@/lib/services/device';
 
 import { createDeviceStore } from './device-store';
 import type { Environment } from './environment';
+import { createHotlineStore, type HotlineStore } from './hotline-store';
 import { createOnboardingStore, type OnboardingStore } from './onboarding-store';
 import { createSessionStore, type SessionStore } from './session-store';
 import { createToastStore } from './toast-store';
 
 export interface AppStores extends Environment {
+  hotlines: HotlineStore;
   onboarding: OnboardingStore;
   session: SessionStore;
 }
@@ -16,7 +18,12 @@ export interface AppStores extends Environment {
 export function createAppStores(services: Services): AppStores {
   const environment = { services, device: createDeviceStore(services), toasts: createToastStore() };
   const session = createSessionStore(environment);
-  return { ...environment, session, onboarding: createOnboardingStore(environment, session) };
+  return {
+    ...environment,
+    session,
+    hotlines: createHotlineStore(session),
+    onboarding: createOnboardingStore(environment, session),
+  };
 }
 
 export function startAppStores({ device, onboarding, session }: AppStores): Unsubscribe {

@@ -1,10 +1,19 @@
 /** A panel that slides up over the screen. */
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LockBoundary, useIsHiddenByLock } from '@/components/app-lock/LockBoundary';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { CARD_GAP, DURATION_MS, RADIUS, SPACING } from '@/constants/tokens';
 
@@ -24,6 +33,7 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isHiddenByLock = useIsHiddenByLock();
   const [phase, setPhase] = useState<'unopened' | 'visible' | 'hidden'>('unopened');
   if (isOpen && phase !== 'visible') setPhase('visible');
 
@@ -48,35 +58,37 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
   if (phase !== 'visible') return null;
   return (
     <Modal
-      aria-label={title}
+      aria-label={isHiddenByLock ? COMMON_STRINGS.appName : title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={isHiddenByLock ? BackHandler.exitApp : onClose}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
-        />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <RoundButton icon="close" label={COMMON_STRINGS.close} size={38} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <LockBoundary>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+          />
+          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <RoundButton icon="close" label={COMMON_STRINGS.close} size={38} onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </LockBoundary>
     </Modal>
   );
 }

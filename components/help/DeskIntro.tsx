@@ -1,0 +1,31 @@
+/** The greeting at the top of the Consultation Desk. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Pebble } from '@/components/ui/Pebble';
+import { HELP_STRINGS } from '@/constants/strings/help';
+import { SPACING } from '@/constants/tokens';
+
+const STRINGS = HELP_STRINGS.desk;
+
+export function DeskIntro(): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Pebble gradient="mood1" face="calm" width={76} />
+      <View style={styles.text}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+          {STRINGS.heading}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {STRINGS.offlineHint}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+/** One line of the safety plan. A person with a number has a call button. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CallButton } from '@/components/help/ContactButton';
+import { AppText } from '@/components/ui/AppText';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { SAFETY_PLAN_STRINGS as STRINGS } from '@/constants/strings/safety-plan';
+import { SPACING } from '@/constants/tokens';
+import type { SafetyPlanContent } from '@/lib/records/types';
+
+interface SafetyPlanLineProps {
+  content: SafetyPlanContent;
+  isEditing: boolean;
+  onEdit(): void;
+}
+
+export function SafetyPlanLine({
+  content: { text, phoneNumber },
+  isEditing,
+  onEdit,
+}: SafetyPlanLineProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText>{text}</AppText>
+        {phoneNumber !== null && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {phoneNumber}
+          </AppText>
+        )}
+      </View>
+      {isEditing && (
+        <RoundButton
+          icon="pencil"
+          label={STRINGS.formatEditLabel(text)}
+          variant="tonal"
+          size={36}
+          onPress={onEdit}
+        />
+      )}
+      {!isEditing && phoneNumber !== null && (
+        <CallButton
+          phoneNumber={phoneNumber}
+          label={STRINGS.call}
+          aria-label={STRINGS.formatCallLabel(text)}
+          variant="tonal"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
