@@ -1,6 +1,5 @@
 /** The real implementation of every service. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import SqliteStorage from 'expo-sqlite/kv-store';
 
 import type { Services } from '@/lib/services';
 
@@ -12,13 +11,16 @@ import { createNetworkMonitor } from './network-monitor';
 import { createNotifier } from './notifier';
 import { pdfSharing } from './pdf-sharing';
 import { createPortableServices } from './portable-services';
+import { recordStorage } from './record-storage';
 import { screenWakeLock } from './screen-wake-lock';
 import { secretStorage } from './secret-storage';
+import { removeTemporaryFiles } from './temporary-files';
 import { textSharing } from './text-sharing';
 import { unavailableBilling } from './unavailable-billing';
 import { urlOpener } from './url-opener';
 
 export function createDeviceServices(apiUrl: string): Services {
+  removeTemporaryFiles();
   const portableServices = createPortableServices(apiUrl);
   return {
     ...portableServices,
@@ -31,7 +33,7 @@ export function createDeviceServices(apiUrl: string): Services {
     networkMonitor: createNetworkMonitor(portableServices.transport.baseUrl),
     notifier: createNotifier(),
     pdfSharing,
-    recordStorage: SqliteStorage,
+    recordStorage,
     screenWakeLock,
     secretStorage,
     settingsStorage: AsyncStorage,

@@ -1,25 +1,23 @@
-/** `FileSharing` on the cache directory, the share sheet and the document picker. */
+/** `FileSharing` on the share sheet and the document picker. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
 
 import type { FileSharing } from '@/lib/services/file-sharing';
 
-export const fileSharing: FileSharing = {
-  async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
-    try {
-      file.write(text);
-      await shareAsync(file.uri, { mimeType });
-    } finally {
-      if (file.exists) file.delete();
-    }
-  },
+import { shareTemporaryFile } from './temporary-files';
 
-  async pickFile() {
-    const asset = (await getDocumentAsync()).assets?.[0];
+export const fileSharing: FileSharing = {
+  shareFile: ({ text, ...fileType }) => shareTemporaryFile(fileType, (file) => file.write(text)),
+
+  async pickFile(maxByteCount) {
+    // No type filter: mail and cloud apps often label a JSON file as text or as binary data.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readText: () => file.text() };
+    const cachedCopy = new File(asset.uri);
+    try {
+      return { name: asset.name, bytes: cachedCopy.size > maxByteCount ? null : await cachedCopy.bytes() };
+    } finally {
+      cachedCopy.delete();
+    }
   },
 };

@@ -2,7 +2,6 @@
 import type { FileSharing } from '@/lib/services/file-sharing';
 import { getDocumentAsync } from 'expo-document-picker';
 
-
 export const browserFileSharing: FileSharing = {
   async shareFile({ name, mimeType, text }) {
     const link = document.createElement('a');
@@ -12,8 +11,10 @@ export const browserFileSharing: FileSharing = {
     URL.revokeObjectURL(link.href);
   },
 
-  async pickFile() {
+  async pickFile(maxByteCount) {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+    if (!file) return null;
+    const bytes = file.size > maxByteCount ? null : new Uint8Array(await file.arrayBuffer());
+    return { name: file.name, bytes };
   },
 };

@@ -68,3 +68,8 @@ export function pullServerRecords(page: Page) {
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
+
+export async function pickFile(page: Page, buttonName: RegExp, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  await fileChooser.setFiles(file);
+}

@@ -8,13 +8,13 @@ export interface TextFile {
 
 export interface PickedFile {
   name: string;
-  byteCount: number;
-  readText(): Promise<string>;
+  /** Null when the file is larger than `maxByteCount`, in which case it was not read. */
+  bytes: Uint8Array | null;
 }
 
 export interface FileSharing {
   /** Shares a temporary file and removes it afterwards. */
   shareFile(file: TextFile): Promise<void>;
   /** Resolves to null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(maxByteCount: number): Promise<PickedFile | null>;
 }
