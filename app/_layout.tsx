@@ -9,6 +9,8 @@ import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { useStartRoute } from '@/components/navigation/use-start-route';
 import { useTheme } from '@/components/ui/theme';
 
+export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {

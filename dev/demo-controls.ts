@@ -57,6 +57,7 @@ export function createDemoControls(services: DevServices, stores: AppStores): De
     const member = getMember();
     await member.localSettings.setValue(IS_REMINDER_SETUP_PENDING, false);
     if (dayCount > 0) {
+      await services.notifier.requestPermission();
       const history = generateHistory({ seed: 1, now: services.clock.getTime(), dayCount });
       await member.saveRecords(() => [...history, ...buildPreferenceDrafts(DEFAULT_REMINDER_TIMES)]);
     }

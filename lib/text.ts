@@ -7,9 +7,8 @@ export function countCodePoints(text: string): number {
 
 /** Removes NUL and lone surrogates, which pasted text can hold and the server refuses. */
 export function removeInvalidCharacters(text: string): string {
-  return Array.from(text)
-    .filter((codePoint) => !/^[\0\uD800-\uDFFF]$/.test(codePoint))
-    .join('');
+  // With the u flag, the range matches only a surrogate that is not part of a pair.
+  return text.replace(/[\0\uD800-\uDFFF]/gu, '');
 }
 
 /** Prepares a name or title for saving: valid characters, single spaces and no line breaks. */

@@ -1,7 +1,9 @@
 /** Record drafts with plain defaults. A test overrides only what it is about. */
 import { randomUUID } from 'node:crypto';
 
+import { groupBy } from '@/lib/arrays';
 import { EMPTY_MOOD_DETAILS } from '@/lib/mood/mood-entries';
+import { getPartitionId, parsePartitionId, RECORD_TYPES } from '@/lib/records/registry';
 
 /** A Thursday. */
 export const TODAY = '2027-01-14';
@@ -135,4 +137,14 @@ export function buildJournalMessage(session, { text = 'Today was a lot.', ...fie
     content: { text },
     ...fields,
   };
+}
+
+/** Groups drafts as the repository does, for tests of pure rules. */
+export function buildCollections(drafts) {
+  const collections = Object.fromEntries(RECORD_TYPES.map((type) => [type, new Map()]));
+  for (const [partitionId, records] of groupBy(drafts, getPartitionId)) {
+    const { type, month } = parsePartitionId(partitionId);
+    collections[type].set(month, new Map(records.map((record) => [record.id, record])));
+  }
+  return collections;
 }

@@ -2,16 +2,27 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
+import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { useSessionState } from '@/components/hooks/use-app-stores';
 import { MemberContext, useLocalSetting } from '@/components/hooks/use-member';
 import { useStackOptions } from '@/components/navigation/use-stack-options';
+import { NotificationResponder } from '@/components/reminders/NotificationResponder';
 import { IS_REMINDER_SETUP_PENDING } from '@/store/session-store';
 
 /**
  * Forms rise from the bottom like modals but stay in the stack. On iOS a presented modal would cover
  * the Consultation Desk and the app lock.
  */
-const FORM_ROUTE_NAMES = ['mood/log', 'habit/edit', 'task/[id]', 'paywall', 'unlock', 'sign-in-again'];
+const FORM_ROUTE_NAMES = [
+  'mood/log',
+  'habit/edit',
+  'habit/medicine',
+  'task/[id]',
+  'paywall',
+  'unlock',
+  'sign-in-again',
+];
 
 function MemberStack(): ReactNode {
   const stackOptions = useStackOptions();
@@ -38,7 +49,11 @@ export default function MemberLayout(): ReactNode {
   if (session.status !== 'ready') return null;
   return (
     <MemberContext value={session.member}>
-      <MemberStack />
+      <AppLockGate>
+        <MemberStack />
+        <BadgeCelebration />
+        <NotificationResponder />
+      </AppLockGate>
     </MemberContext>
   );
 }

@@ -1,6 +1,7 @@
 /** The check-in form for one slot. Unsaved changes are kept as a draft. */
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
+import { CrisisCard } from '@/components/help/CrisisCard';
 import { useLocalSetting, useMember, useRecords } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
 import { useGoBack } from '@/components/navigation/use-go-back';
@@ -13,6 +14,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { MOOD_STRINGS } from '@/constants/strings/mood';
+import { containsCrisisLanguage } from '@/lib/journal/crisis-detection';
 import {
   type DatedSlot,
   EMPTY_MOOD_DETAILS,
@@ -94,6 +96,7 @@ export function MoodForm({ datedSlot, children }: PropsWithChildren<{ datedSlot:
       )}
       <TagPicker tags={details.tags} tagLevels={details.tagLevels} onChange={updateDraft} />
       <MoodNoteField note={details.note} onChange={(note) => updateDraft({ note })} />
+      {containsCrisisLanguage(details.note) && <CrisisCard />}
       <ConfirmationSheet
         isOpen={isConfirmingReplacement}
         title={STRINGS.replaceTitle}

@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 
-export function HelpButton(): ReactNode {
+export function HelpButton({ onPress = () => router.navigate('/help') }: { onPress?(): void }): ReactNode {
   return (
     <Chip
       label={COMMON_STRINGS.help}
       accessibilityHint={COMMON_STRINGS.helpHint}
       icon="help-buoy"
       tone="support"
-      onPress={() => router.navigate('/help')}
+      onPress={onPress}
     />
   );
 }

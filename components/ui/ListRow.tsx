@@ -10,7 +10,16 @@ import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Partial<
-  Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled'>
+  Pick<
+    TouchableProps,
+    | 'onPress'
+    | 'role'
+    | 'aria-checked'
+    | 'aria-label'
+    | 'disabled'
+    | 'accessibilityActions'
+    | 'onAccessibilityAction'
+  >
 > {
   title: string;
   titleColor?: ColorRole;

@@ -2,8 +2,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useIsHiddenByLock } from '@/components/app-lock/LockBoundary';
+
 export function useAnnouncement(message: string): void {
+  const isHiddenByLock = useIsHiddenByLock();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!isHiddenByLock) AccessibilityInfo.announceForAccessibility(message);
+  }, [isHiddenByLock, message]);
 }

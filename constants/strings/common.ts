@@ -16,6 +16,8 @@ export const COMMON_STRINGS = {
   tryAgain: 'Try again',
   undo: 'Undo',
   loading: 'Loading',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   disclaimerFooter:
     'Pebblestep is not a medical device and does not diagnose or treat. Please talk to a professional.',
   saveError: 'We couldn’t save that. Free up some space on your phone, then try again.',

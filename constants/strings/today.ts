@@ -22,8 +22,8 @@ export const TODAY_STRINGS = {
   empty: 'Nothing planned yet—one small step is enough.',
   addHabit: 'Add a habit',
   addTask: 'Add a task',
-  allDoneTitle: 'That’s everything for today',
-  allDoneMessage: 'The rest of the day is yours.',
+  allDoneTitle: 'That’s everything for now',
+  allDoneMessage: 'Anything more is a bonus.',
   firstStep: {
     title: 'Your first step',
     doneTitle: 'First step taken',

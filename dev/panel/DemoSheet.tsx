@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 
 import type { DemoControls } from '@/dev/demo-controls';
 
+import { BillingSection } from './BillingSection';
+import { CalendarSection } from './CalendarSection';
 import { DeviceSection } from './DeviceSection';
+import { JournalSection } from './JournalSection';
+import { NotificationSection } from './NotificationSection';
+import { TimerSection } from './TimerSection';
 import { SignInCode } from './SignInCode';
 
 interface DemoSheetProps {
@@ -18,6 +23,11 @@ export function DemoSheet({ controls, ...sheetProps }: DemoSheetProps): ReactNod
     <Sheet title="Demo" {...sheetProps}>
       <SignInCode />
       <DeviceSection controls={controls} />
+      <TimerSection controls={controls} />
+      <BillingSection controls={controls} />
+      <CalendarSection controls={controls} />
+      <JournalSection controls={controls} />
+      <NotificationSection controls={controls} />
     </Sheet>
   );
 }

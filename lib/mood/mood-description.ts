@@ -9,7 +9,8 @@ import type { MoodContent, MoodTag, MoodTagLevel } from '@/lib/records/types';
 
 /** Returns "Sleep" or "Low sleep". */
 export function describeTag(tag: MoodTag, level: MoodTagLevel | undefined): string {
-  return level ? `${MOOD_LEVEL_LABELS[level]} ${tag}` : MOOD_TAG_LABELS[tag];
+  const levelLabel = level && MOOD_LEVEL_LABELS[level];
+  return levelLabel ? `${levelLabel} ${tag}` : MOOD_TAG_LABELS[tag];
 }
 
 export function describeMoodContent(content: MoodContent | null): string {

@@ -142,9 +142,12 @@ export class FakeServer {
   }
 
   private applyReceipt(receipt) {
-    const premiumExpiresAt = receipt.replace('fake-receipt:', '');
-    const plan = new Date(premiumExpiresAt) > this.clock.getTime() ? 'premium' : 'free';
-    return Object.assign(this.profile, { plan, premiumExpiresAt });
+    const [expiresAt, revokedAt] = receipt.replace('fake-receipt:', '').split('/');
+    const storedExpiry = this.profile.premiumExpiresAt ?? '';
+    const endsAt = revokedAt ?? expiresAt;
+    if (storedExpiry !== expiresAt && storedExpiry > endsAt) return this.profile;
+    const plan = new Date(endsAt) > this.clock.getTime() ? 'premium' : 'free';
+    return Object.assign(this.profile, { plan, premiumExpiresAt: endsAt });
   }
 
   private getRemainingMessageCount() {

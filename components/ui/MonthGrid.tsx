@@ -1,0 +1,88 @@
+/** A calendar month with buttons to the neighbouring months. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { SPACING } from '@/constants/tokens';
+import { type IsoDate, type IsoMonth, listMonthWeeks, shiftMonth } from '@/lib/app-date';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+interface MonthGridProps {
+  month: IsoMonth;
+  firstMonth: IsoMonth;
+  lastMonth: IsoMonth;
+  subtitle?: string;
+  onChangeMonth(month: IsoMonth): void;
+  renderDay(date: IsoDate): ReactNode;
+}
+
+export function MonthGrid({
+  month,
+  firstMonth,
+  lastMonth,
+  subtitle,
+  onChangeMonth,
+  renderDay,
+}: MonthGridProps): ReactNode {
+  const { formatMonth, formatWeekday, listWeekdays } = useDateFormatter();
+  const firstWeekday = useDeviceState(({ locale }) => locale.firstWeekday);
+  return (
+    <View style={styles.grid}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="section">
+            {formatMonth(month)}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <RoundButton
+          icon="chevron-back"
+          label={COMMON_STRINGS.previousMonth}
+          variant="tonal"
+          size={36}
+          disabled={month <= firstMonth}
+          onPress={() => onChangeMonth(shiftMonth(month, -1))}
+        />
+        <RoundButton
+          icon="chevron-forward"
+          label={COMMON_STRINGS.nextMonth}
+          variant="tonal"
+          size={36}
+          disabled={month >= lastMonth}
+          onPress={() => onChangeMonth(shiftMonth(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {listWeekdays().map((weekday) => (
+          <AppText key={weekday} variant="small" color="onSurfaceVariant" isCentered style={styles.cell}>
+            {formatWeekday(weekday, 'narrow')}
+          </AppText>
+        ))}
+      </View>
+      {listMonthWeeks(month, firstWeekday).map((week, rowIndex) => (
+        <View key={rowIndex} style={styles.week}>
+          {week.map((date, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              {date && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  title: { flex: 1 },
+  week: { flexDirection: 'row', alignItems: 'flex-end' },
+  cell: { flex: 1, alignItems: 'center' },
+});
