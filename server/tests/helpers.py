@@ -2,11 +2,21 @@
 
 import asyncio
 
+import httpx
+
 from pebblestep.database import Base
+from pebblestep.errors import ErrorResponse
 
 EMAIL = "sam@example.com"
 OTHER_EMAIL = "alex@example.com"
+JSON_HEADERS = {"Content-Type": "application/json"}
 TIMEOUT_SECONDS = 60
+
+
+def create_client(app, client_host="127.0.0.1"):
+    return httpx.AsyncClient(
+        transport=httpx.ASGITransport(app, client=(client_host, 0)), base_url="http://test"
+    )
 
 
 async def sign_in(client, mailer, email=EMAIL):
@@ -38,7 +48,8 @@ async def dump_database(context):
 
 
 def get_error(response):
-    return response.status_code, response.json()["code"]
+    """Returns the status and the error code. Raises unless the body is an `ErrorResponse`."""
+    return response.status_code, ErrorResponse.model_validate_json(response.content).code
 
 
 async def wait_until(check_condition):
@@ -48,3 +59,17 @@ async def wait_until(check_condition):
             if result := await check_condition():
                 return result
             await asyncio.sleep(0.02)
+
+
+async def wait_for_blocked_queries(database, expected_count=1):
+    """Waits until `expected_count` connections to the test database wait for a lock."""
+
+    async def has_expected_count():
+        # Within a transaction, pg_stat_activity is otherwise a cached snapshot.
+        await database.execute("SELECT pg_stat_clear_snapshot()")
+        return expected_count == await database.fetchval("""
+            SELECT count(*) FROM pg_stat_activity
+            WHERE datname = current_database() AND wait_event_type = 'Lock'
+        """)
+
+    await wait_until(has_expected_count)

@@ -85,3 +85,7 @@ def build_record(record_type, **overrides):
         **FIELDS_BY_TYPE[record_type],
         **overrides,
     }
+
+
+def build_tasks(task_count):
+    return [build_record("task", id=f"task-{index}") for index in range(task_count)]

@@ -1,14 +1,12 @@
 import asyncio
 from datetime import timedelta
-from socket import create_server
 
 import pytest
-import uvicorn
 
 from pebblestep.auth.tokens import TOKEN_LIFETIMES
 from pebblestep.sync import events
 from pebblestep.sync.notifications import LISTENER_APPLICATION_NAME
-from tests.helpers import TIMEOUT_SECONDS, build_auth_headers, pull_page, push_records, sign_in
+from tests.helpers import build_auth_headers, pull_page, push_records, sign_in
 from tests.records import build_record
 from tests.sockets import (
     CHANGED_MESSAGE,
@@ -17,23 +15,9 @@ from tests.sockets import (
     receive_close_code,
     receive_message,
     send_token,
-    wait_for_listeners,
 )
 
 NO_MESSAGE_TIMEOUT_SECONDS = 0.2
-
-
-@pytest.fixture
-async def port(app, database, caplog):
-    """Serves `app` on loopback. Fails the test if a handler logs an error or outlives its socket."""
-    await wait_for_listeners(database)
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with create_server(("127.0.0.1", 0)) as listening_socket:
-        server_task = asyncio.create_task(server.serve([listening_socket]))
-        yield listening_socket.getsockname()[1]
-        server.should_exit = True
-        await asyncio.wait_for(server_task, TIMEOUT_SECONDS)
-    assert [record for record in caplog.get_records("call") + caplog.records if record.exc_info] == []
 
 
 @pytest.fixture

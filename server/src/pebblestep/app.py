@@ -13,6 +13,7 @@ from pebblestep import health
 from pebblestep.accounts.router import router as accounts_router
 from pebblestep.auth.router import router as auth_router
 from pebblestep.billing.router import router as billing_router
+from pebblestep.body_limit import BodyLimitMiddleware
 from pebblestep.context import AppContext
 from pebblestep.database import create_engine
 from pebblestep.errors import ErrorResponse, register_error_handlers
@@ -51,6 +52,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in (health.router, auth_router, accounts_router, billing_router, sync_router, journal_router):
         app.include_router(router)

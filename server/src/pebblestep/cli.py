@@ -7,20 +7,28 @@ from datetime import UTC, datetime
 from typing import TextIO
 
 import click
-from pydantic import ValidationError
+import uvicorn
 from sqlalchemy import Update, func, update
 
 from pebblestep.accounts.models import User
 from pebblestep.app import create_api
 from pebblestep.auth.schemas import normalize_email
 from pebblestep.database import DatabaseUnreachableError, open_connection
-from pebblestep.migration import migrate_database
-from pebblestep.settings import DatabaseSettings
+from pebblestep.main import create_production_app
+from pebblestep.migration import has_pending_migrations, migrate_database
+from pebblestep.settings import DatabaseSettings, InvalidSettingsError, load_settings
+
+# The only message from a client holds one token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def get_database_url() -> str:
+    return load_settings(DatabaseSettings).database_url
 
 
 async def execute_update(statement: Update) -> int:
     """Returns the number of updated rows."""
-    async with open_connection(DatabaseSettings().database_url) as connection, connection.begin():
+    async with open_connection(get_database_url()) as connection, connection.begin():
         return (await connection.execute(statement)).rowcount
 
 
@@ -32,13 +40,36 @@ def set_premium_expiry(email: str, expires_at: datetime) -> None:
 
 @click.group()
 def run_command() -> None:
-    """Administers the Pebblestep database at DATABASE_URL."""
+    """Runs the Pebblestep API and administers its database at DATABASE_URL."""
+
+
+@run_command.command("serve")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", default=8000, show_default=True)
+@click.option("--workers", "worker_count", type=click.IntRange(min=1), default=1, show_default=True)
+def run_server(host: str, port: int, worker_count: int) -> None:
+    """Serves the API."""
+    # Invalid settings fail once here, instead of with a traceback in every worker.
+    create_production_app()
+    if asyncio.run(has_pending_migrations(get_database_url())):
+        sys.exit("The schema at DATABASE_URL is out of date; run `pebblestep migrate`")
+    uvicorn.run(
+        "pebblestep.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+        # An access log would record when each IP address uses the journal.
+        access_log=False,
+    )
 
 
 @run_command.command("migrate")
 def run_migrations() -> None:
     """Upgrades the database schema to this release."""
-    migrate_database(DatabaseSettings().database_url)
+    migrate_database(get_database_url())
 
 
 @run_command.command()
@@ -46,7 +77,10 @@ def run_migrations() -> None:
 @click.option("--until", type=click.DateTime(["%Y-%m-%d"]), required=True, help="Expiry date, in UTC.")
 def grant_premium(email: str, until: datetime) -> None:
     """Gives the account of EMAIL the Premium plan."""
-    set_premium_expiry(email, until.replace(tzinfo=UTC))
+    expires_at = until.replace(tzinfo=UTC)
+    if expires_at <= datetime.now(UTC):
+        raise click.BadParameter(f"{until:%Y-%m-%d} is not in the future", param_hint="--until")
+    set_premium_expiry(email, expires_at)
 
 
 @run_command.command()
@@ -73,5 +107,5 @@ def export_openapi(output_file: TextIO) -> None:
 def main() -> None:
     try:
         run_command()
-    except (DatabaseUnreachableError, ValidationError) as error:
+    except (DatabaseUnreachableError, InvalidSettingsError) as error:
         sys.exit(str(error))

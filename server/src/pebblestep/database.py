@@ -7,13 +7,17 @@ from typing import Any, ClassVar
 
 from asyncpg import PostgresError
 from pydantic_core import to_json
-from sqlalchemy import DateTime, MetaData, Text, make_url
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import DateTime, MetaData, Text, event, make_url
+from sqlalchemy.exc import DBAPIError, DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 5
-DATABASE_ERRORS = (OSError, PostgresError, DBAPIError)
+# Releases the row locks of a server whose host failed in mid-transaction without closing its connection.
+IDLE_TRANSACTION_TIMEOUT = "30s"
+DATABASE_ERRORS = (OSError, PostgresError, DBAPIError, PoolTimeoutError)
 
 
 class Base(DeclarativeBase):
@@ -32,14 +36,26 @@ class DatabaseUnreachableError(Exception):
     pass
 
 
+def reject_closed_connection(_connection: object, pool_entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Makes the pool replace a connection that PostgreSQL closed, without the round trip of a pre-ping."""
+    if pool_entry.driver_connection is None or pool_entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the address itself, so libpq parameters such as sslmode keep their meaning.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "server_settings": {"idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT},
+        },
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 @asynccontextmanager
@@ -49,8 +65,10 @@ async def open_connection(database_url: str) -> AsyncIterator[AsyncConnection]:
     try:
         connection = await engine.connect()
     except DATABASE_ERRORS as error:
+        # The query can hold a password too.
+        redacted_url = make_url(database_url).set(query={}).render_as_string(hide_password=True)
         raise DatabaseUnreachableError(
-            f"Cannot connect to PostgreSQL at DATABASE_URL={make_url(database_url)}: {error!r}"
+            f"Cannot connect to PostgreSQL at DATABASE_URL={redacted_url}: {error!r}"
         ) from error
     try:
         yield connection

@@ -8,6 +8,7 @@ from typing import Literal
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
 
 from pebblestep.database import DATABASE_ERRORS
 from pebblestep.schemas import ApiModel
@@ -18,6 +19,7 @@ ErrorCode = Literal[
     "account_deleted",
     "body_too_large",
     "database_unavailable",
+    "internal_error",
     "invalid_code",
     "invalid_receipt",
     "invalid_request",
@@ -25,12 +27,20 @@ ErrorCode = Literal[
     "journal_limit_reached",
     "language_model_unavailable",
     "mail_unavailable",
+    "method_not_allowed",
+    "not_found",
     "purchases_unavailable",
     "rate_limited",
     "record_limit_reached",
     "sign_in_locked",
     "sync_epoch_changed",
 ]
+FRAMEWORK_ERROR_CODES: dict[int, ErrorCode] = {
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "body_too_large",
+}
+MAX_FIELD_ERROR_COUNT = 1000
 
 
 class FieldError(ApiModel):
@@ -46,12 +56,18 @@ class ErrorResponse(ApiModel):
 
 class ApiError(Exception):
     def __init__(
-        self, status_code: int, code: ErrorCode, message: str, retry_after: timedelta | None = None
+        self,
+        status_code: int,
+        code: ErrorCode,
+        message: str,
+        retry_after: timedelta | None = None,
+        detail: list[FieldError] | None = None,
     ) -> None:
         super().__init__(message)
         self.status_code = status_code
         self.code = code
         self.retry_after = retry_after
+        self.detail = detail or []
 
 
 class AccountDeletedError(ApiError):
@@ -64,8 +80,8 @@ class DatabaseUnavailableError(ApiError):
         super().__init__(503, "database_unavailable", "The database is unavailable")
 
 
-def create_error_response(error: ApiError, detail: list[FieldError] | None = None) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=str(error), detail=detail or [])
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=str(error), detail=error.detail)
     headers = {}
     if error.retry_after is not None:
         headers["Retry-After"] = str(math.ceil(error.retry_after.total_seconds()))
@@ -78,9 +94,11 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
     """Omits the rejected input, which may be private text."""
-    detail = [FieldError(loc=item["loc"], msg=item["msg"]) for item in error.errors()]
+    detail = [FieldError(loc=item["loc"], msg=item["msg"]) for item in error.errors()[:MAX_FIELD_ERROR_COUNT]]
     field_path = ".".join(map(str, detail[0].loc))
-    return create_error_response(ApiError(422, "invalid_request", f"{field_path}: {detail[0].msg}"), detail)
+    return create_error_response(
+        ApiError(422, "invalid_request", f"{field_path}: {detail[0].msg}", detail=detail)
+    )
 
 
 async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
@@ -88,8 +106,22 @@ async def handle_database_error(request: Request, error: Exception) -> JSONRespo
     return create_error_response(DatabaseUnavailableError())
 
 
+async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+    code = FRAMEWORK_ERROR_CODES.get(error.status_code, "invalid_request")
+    response = create_error_response(ApiError(error.status_code, code, error.detail))
+    response.headers.update(error.headers or {})
+    return response
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    """Starlette raises the error again after this response, so uvicorn logs it."""
+    return create_error_response(ApiError(500, "internal_error", "The server raised an unexpected error"))
+
+
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_framework_error)
+    app.exception_handler(Exception)(handle_unexpected_error)
     for error_type in DATABASE_ERRORS:
         app.exception_handler(error_type)(handle_database_error)

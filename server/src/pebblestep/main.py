@@ -1,4 +1,4 @@
-"""The production entry: `uvicorn --factory pebblestep.main:create_production_app`."""
+"""The production entry, which `pebblestep serve` runs in each worker process."""
 
 from fastapi import FastAPI
 
@@ -8,15 +8,15 @@ from pebblestep.billing.verifier import UnavailablePurchaseVerifier
 from pebblestep.clock import SystemClock
 from pebblestep.journal.chat_completions import ChatCompletionsClient
 from pebblestep.services import Services
-from pebblestep.settings import LanguageModelSettings, Settings, SmtpSettings
+from pebblestep.settings import LanguageModelSettings, Settings, SmtpSettings, load_settings
 
 
 def create_production_app() -> FastAPI:
-    settings = Settings()
+    settings = load_settings(Settings)
     services = Services(
         clock=SystemClock(),
-        mailer=SmtpMailer(SmtpSettings()),
-        language_model=ChatCompletionsClient(LanguageModelSettings()),
+        mailer=SmtpMailer(load_settings(SmtpSettings)),
+        language_model=ChatCompletionsClient(load_settings(LanguageModelSettings)),
         purchase_verifier=UnavailablePurchaseVerifier(),
     )
     return create_app(settings, services)

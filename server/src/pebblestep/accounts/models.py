@@ -25,6 +25,8 @@ class User(Base):
     premium_expires_at: Mapped[datetime | None]
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
     sync_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Grows with every pushed record, edits included. Rows are counted only when it exceeds the record limit.
+    record_count_upper_bound: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
     def get_plan(self, now: datetime) -> Plan:
         is_premium = self.premium_expires_at is not None and self.premium_expires_at > now

@@ -1,7 +1,8 @@
 """Delivers sign-in codes."""
 
+import asyncio
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
@@ -28,7 +29,7 @@ class SmtpMailer:
     async def send_sign_in_code(self, email: str, code: str) -> None:
         settings = self._settings
         message = EmailMessage()
-        message["From"] = settings.sender
+        message["From"] = formataddr((settings.sender.name, settings.sender.email))
         message["To"] = email
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
@@ -38,17 +39,20 @@ class SmtpMailer:
             "It works for 10 minutes. If you didn't ask for it, you can ignore this email.\n"
         )
         try:
-            await aiosmtplib.send(
-                message,
-                hostname=settings.host,
-                port=settings.port,
-                username=settings.username,
-                password=settings.password.get_secret_value() if settings.password else None,
-                use_tls=settings.security == "tls",
-                start_tls=settings.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # aiosmtplib's own timeout applies to each SMTP command, not to the whole delivery.
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    message,
+                    hostname=settings.host,
+                    port=settings.port,
+                    username=settings.username,
+                    password=settings.password.get_secret_value() if settings.password else None,
+                    use_tls=settings.security == "tls",
+                    start_tls=settings.security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
+            # An SMTP reply can quote the recipient; a connection error cannot.
+            description = repr(error) if isinstance(error, OSError) else type(error).__name__
             raise MailDeliveryError(
-                f"SMTP delivery through {settings.host}:{settings.port} raised {type(error).__name__}"
+                f"SMTP delivery through {settings.host}:{settings.port} raised {description}"
             ) from error

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field
 
-from pebblestep.schemas import ApiModel
+from pebblestep.schemas import ApiModel, StorableText
 
 
 def normalize_email(email: str) -> str:
@@ -25,7 +25,7 @@ class VerifyRequest(ApiModel):
 
 
 class RefreshRequest(ApiModel):
-    refresh_token: str = Field(max_length=2000)
+    refresh_token: StorableText = Field(max_length=2000)
 
 
 class TokenPair(ApiModel):

@@ -9,7 +9,8 @@ from pebblestep.schemas import ApiModel, CalendarDate, StorableText, Timestamp
 MAX_CIPHERTEXT_LENGTH = 100_000
 
 Identifier = Annotated[str, Field(pattern=r"^[A-Za-z0-9_:-]{1,80}$")]
-Weekdays = Annotated[list[Annotated[int, Field(ge=0, le=6)]], Field(max_length=7)]
+# `fail_fast` stops at a list's first invalid item. Reporting all of them in a large body takes seconds.
+Weekdays = Annotated[list[Annotated[int, Field(ge=0, le=6)]], Field(max_length=7, fail_fast=True)]
 TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Ciphertext = Annotated[
     str, Field(pattern=r"^v[0-9]+\.[0-9a-f]{16}\.[A-Za-z0-9+/]+={0,2}$", max_length=MAX_CIPHERTEXT_LENGTH)
@@ -93,7 +94,7 @@ class Habit(Record):
     created_at: Timestamp
     weekdays: Weekdays = Field(min_length=1, description="The chosen days. 0 is Sunday.")
     archived: bool = Field(description="True while the habit is paused.")
-    schedule_history: list[SchedulePeriod] = Field(max_length=4000)
+    schedule_history: list[SchedulePeriod] = Field(max_length=4000, fail_fast=True)
     reminder_time: TimeOfDay | None
     shows_name_in_reminder: bool
 
@@ -138,7 +139,7 @@ class DayPlan(NaturalIdRecord):
     first_step_id: Identifier
     first_step_done: bool
     swaps_used: int = Field(ge=0, le=2)
-    offered_step_ids: list[Identifier] = Field(max_length=50)
+    offered_step_ids: list[Identifier] = Field(max_length=50, fail_fast=True)
 
     def get_natural_id(self) -> str:
         return str(self.date)

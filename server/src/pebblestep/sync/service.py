@@ -14,6 +14,7 @@ from pebblestep.errors import AccountDeletedError, ApiError
 from pebblestep.sync.cursor import Cursor, format_cursor
 from pebblestep.sync.models import RecordRow
 from pebblestep.sync.notifications import build_notify_call
+from pebblestep.sync.record_limit import enforce_record_limit
 from pebblestep.sync.record_schemas import Record
 from pebblestep.sync.registry import RECORD_TYPES, decode_row, encode_row
 from pebblestep.sync.schemas import PullResponse
@@ -34,17 +35,24 @@ def build_upsert(row_class: type[RecordRow]) -> Insert:
 async def store_records(context: AppContext, user_id: UUID, records: Sequence[Record]) -> None:
     async with context.engine.begin() as connection:
         # This locks the user's row until the commit, so revisions become visible in order.
-        last_revision = await connection.scalar(
+        result = await connection.execute(
             update(User)
             .where(User.id == user_id)
-            .values(sync_revision=User.sync_revision + len(records))
-            .returning(User.sync_revision, build_notify_call(user_id))
+            .values(
+                sync_revision=User.sync_revision + len(records),
+                record_count_upper_bound=User.record_count_upper_bound + len(records),
+            )
+            .returning(User.sync_revision, User.record_count_upper_bound, build_notify_call(user_id))
         )
-        if last_revision is None:
+        counters = result.one_or_none()
+        if counters is None:
             raise AccountDeletedError()
+        max_record_count = context.settings.max_records_per_account
+        if counters.record_count_upper_bound > max_record_count:
+            await enforce_record_limit(connection, user_id, records, max_record_count)
 
         rows_by_type: dict[str, list[dict[str, Any]]] = defaultdict(list)
-        for revision, record in enumerate(records, start=last_revision - len(records) + 1):
+        for revision, record in enumerate(records, start=counters.sync_revision - len(records) + 1):
             row = encode_row(context.field_cipher, user_id, record)
             rows_by_type[record.type].append({**row, "user_id": user_id, "revision": revision})
         for type_name, rows in rows_by_type.items():
