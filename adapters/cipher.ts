@@ -37,7 +37,9 @@ export const cipher: Cipher = {
         const plaintext = await aesDecryptAsync(sealedData, key, {
           additionalData: encoder.encode(additionalData),
         });
-        return new TextDecoder().decode(plaintext);
+        // Android returns a buffer of Cipher.getOutputSize bytes, which is only an upper bound.
+        const { combinedSize, ivSize, tagSize } = sealedData;
+        return new TextDecoder().decode(plaintext.subarray(0, combinedSize - ivSize - tagSize));
       },
     };
   },

@@ -4,12 +4,8 @@ import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '@/lib/services/device';
 
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
-  // The default reachability check calls a third party.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
-  });
+  // By default NetInfo polls a third party every minute. Only `isConnected` is used, which needs no request.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };

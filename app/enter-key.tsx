@@ -5,6 +5,7 @@ import { useAppStores } from '@/components/hooks/use-app-stores';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { HelpBar } from '@/components/navigation/HelpBar';
 import { RecoveryInterruptedNotice, RecoveryKeyForm } from '@/components/recovery/RecoveryKeyForm';
+import { SwitchAccountLink } from '@/components/recovery/SwitchAccountLink';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -18,7 +19,8 @@ export default function EnterKeyScreen(): ReactNode {
   const skip = useAsyncAction(session.continueWithoutKey);
   return (
     <RecoveryKeyForm header={<HelpBar />} onSubmit={session.submitRecoveryKey}>
-      <Button label={STRINGS.skip} variant="text" onPress={() => setIsConfirming(true)} />
+      <Button label={STRINGS.skip} variant="tonal" onPress={() => setIsConfirming(true)} />
+      <SwitchAccountLink />
       <ConfirmationSheet
         isOpen={isConfirming}
         title={STRINGS.skipTitle}

@@ -3,31 +3,24 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useSessionState } from '@/components/hooks/use-app-stores';
-import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { HelpBar } from '@/components/navigation/HelpBar';
-import { Button } from '@/components/ui/Button';
+import { RestoreFailure } from '@/components/recovery/RestoreFailure';
+import { SwitchAccountLink } from '@/components/recovery/SwitchAccountLink';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
-import { Notice } from '@/components/ui/Notice';
 import { PebbleStack } from '@/components/ui/PebbleStack';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Screen } from '@/components/ui/Screen';
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import type { SyncClient } from '@/lib/sync/sync-client';
 
 const STRINGS = RECOVERY_STRINGS.restoring;
 
 function RestoreProgress({ sync }: { sync: SyncClient }): ReactNode {
-  const { status, pullProgress } = useStore(sync.state);
-  const retry = useAsyncAction(sync.syncRecords);
-  const footer = (status === 'offline' || status === 'error') && (
+  const pullProgress = useStore(sync.state, (state) => state.pullProgress);
+  const footer = (
     <>
-      <Notice
-        icon="cloud-offline-outline"
-        title={COMMON_STRINGS.unreachableTitle}
-        message={STRINGS.interrupted}
-      />
-      <Button label={COMMON_STRINGS.tryAgain} isBusy={retry.isRunning} onPress={retry.run} />
+      <RestoreFailure sync={sync} />
+      <SwitchAccountLink />
     </>
   );
   return (

@@ -1,9 +1,10 @@
-/** Shown when stored data cannot be read. Nothing is written until the user chooses. */
-import type { ReactNode } from 'react';
+/** Shown when the phone's storage cannot be read or written. Nothing changes until the user chooses. */
+import { type ReactNode, useState } from 'react';
 
-import { useAppStores } from '@/components/hooks/use-app-stores';
+import { useAppStores, useSessionState } from '@/components/hooks/use-app-stores';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { HelpBar } from '@/components/navigation/HelpBar';
+import { SwitchAccountLink } from '@/components/recovery/SwitchAccountLink';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { Notice } from '@/components/ui/Notice';
@@ -15,35 +16,46 @@ const STRINGS = RECOVERY_STRINGS.storageError;
 
 export default function StorageErrorScreen(): ReactNode {
   const { session } = useAppStores();
-  const retry = useAsyncAction(session.loadSession);
-  const restore = useAsyncAction(session.restoreFromServer);
+  const sessionState = useSessionState();
+  // An attempt that succeeds leaves this screen, so one that ends here has failed.
+  const [hasAttempted, setHasAttempted] = useState(false);
+  const retry = useAsyncAction(() => session.retryFailedAction().finally(() => setHasAttempted(true)));
+  const restore = useAsyncAction(() => session.restoreFromServer().finally(() => setHasAttempted(true)));
+  if (sessionState.status !== 'storageError') return null;
+
+  const isBusy = retry.isRunning || restore.isRunning;
+  const isReadError = sessionState.operation === 'read';
+  const { title, message } = isReadError ? STRINGS : RECOVERY_STRINGS.storageFull;
   const footer = (
     <>
+      {hasAttempted && !isBusy && (
+        <Notice
+          icon="alert-circle-outline"
+          title={STRINGS.retryErrorTitle}
+          message={STRINGS.retryErrorMessage}
+        />
+      )}
       <Button
         label={COMMON_STRINGS.tryAgain}
         isBusy={retry.isRunning}
-        disabled={restore.isRunning}
+        disabled={isBusy}
         onPress={retry.run}
       />
-      <Button
-        label={STRINGS.restore}
-        variant="tonal"
-        isBusy={restore.isRunning}
-        disabled={retry.isRunning}
-        onPress={restore.run}
-      />
+      {isReadError && (
+        <Button
+          label={STRINGS.restore}
+          variant="tonal"
+          isBusy={restore.isRunning}
+          disabled={isBusy}
+          onPress={restore.run}
+        />
+      )}
+      <SwitchAccountLink />
     </>
   );
   return (
     <Screen hasBackdrop header={<HelpBar />} footer={footer}>
-      <IllustratedMessage title={STRINGS.title} message={STRINGS.message} />
-      {restore.error && (
-        <Notice
-          icon="alert-circle-outline"
-          title={STRINGS.restoreErrorTitle}
-          message={STRINGS.restoreErrorMessage}
-        />
-      )}
+      <IllustratedMessage title={title} message={message} />
     </Screen>
   );
 }

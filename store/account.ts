@@ -19,7 +19,7 @@ export interface Identity {
   userId: string;
   api: MemberApi;
   keyring: Keyring;
-  /** The profile as it was before this sign-in registered a key. Null on an ordinary launch. */
+  /** Null on an ordinary launch. */
   signInProfile: Profile | null;
 }
 
@@ -60,6 +60,7 @@ export async function openAccount(
   const localSettings = await loadLocalSettingsStore(storage.settings, reportStorageError);
   const repository = await RecordRepository.open(storage, services.clock);
   const codec = createRecordCodec(userId, keyring);
+  const sync = createSyncClient({ api, clock: services.clock, codec, repository });
 
   return {
     ...environment,
@@ -68,7 +69,7 @@ export async function openAccount(
     localSettings,
     profile,
     repository,
-    sync: createSyncClient({ api, clock: services.clock, codec, repository }),
+    sync,
     reportStorageError,
     async saveRecords(buildDrafts) {
       try {
@@ -84,6 +85,7 @@ export async function openAccount(
     },
     async close() {
       isClosed = true;
+      sync.stop();
       for (const cleanup of cleanups.splice(0)) cleanup();
       await Promise.all([storage.records.close(), storage.settings.close()]);
     },

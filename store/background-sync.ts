@@ -25,7 +25,8 @@ async function fetchProfile({ api, device, profile }: Account): Promise<Profile>
   }
 }
 
-export function startBackgroundSync(account: Account): void {
+/** Runs until the returned function is called. */
+export function startBackgroundSync(account: Account): Unsubscribe {
   const { api, device, profile, repository, services, sync } = account;
   const profileScheduler = createRetryingScheduler(() => profile.updateProfile(() => fetchProfile(account)));
   const syncScheduler = createRetryingScheduler(() =>
@@ -54,21 +55,25 @@ export function startBackgroundSync(account: Account): void {
     profileScheduler.requestRun();
   }
 
+  function requestPush(delayMs: number): void {
+    if (repository.pendingChangeCount.getState() > 0) syncScheduler.requestRun(delayMs);
+  }
+
   const unsubscribeFromDevice = device.state.subscribe((current, previous) => {
     updateLiveConnection(current);
     if (hasResumed(current, previous) || hasReconnected(current, previous)) refreshAccount();
+    // Timers stop in the background, so a debounced push would wait for the next resume.
+    if (current.lifecycleState === 'background' && previous.lifecycleState !== 'background') requestPush(0);
   });
-  const unsubscribeFromRecords = repository.collections.subscribe(() => {
-    if (repository.pendingChangeCount.getState() > 0) syncScheduler.requestRun(CHANGE_DEBOUNCE_MS);
-  });
-  account.addCleanup(() => {
+  const unsubscribeFromRecords = repository.collections.subscribe(() => requestPush(CHANGE_DEBOUNCE_MS));
+
+  updateLiveConnection(device.state.getState());
+  refreshAccount();
+  return () => {
     unsubscribeFromDevice();
     unsubscribeFromRecords();
     stopLiveUpdates?.();
     syncScheduler.stop();
     profileScheduler.stop();
-  });
-
-  updateLiveConnection(device.state.getState());
-  refreshAccount();
+  };
 }

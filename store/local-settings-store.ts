@@ -2,7 +2,7 @@
 import { dequal } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { EncryptedStorage } from '@/lib/storage/encrypted-storage';
+import type { EncryptedStorage, StorageEntry } from '@/lib/storage/encrypted-storage';
 
 const NAME_PREFIX = 'settings/';
 
@@ -17,16 +17,20 @@ export interface LocalSettingsStore {
   getValue<Value>(setting: LocalSetting<Value>): Value;
   /** Updates the state at once. The default value is removed from storage instead of written. */
   setValue<Value>(setting: LocalSetting<Value>, value: Value): Promise<void>;
+  /** Copies each setting of `source` that has its default value here. Rejects if the write fails. */
+  copyMissingValues(source: EncryptedStorage): Promise<void>;
+}
+
+async function readEntries(storage: EncryptedStorage): Promise<StorageEntry[]> {
+  const names = await storage.listNames(NAME_PREFIX);
+  return Promise.all(names.map(async (name) => [name, await storage.readValue(NAME_PREFIX + name)] as const));
 }
 
 export async function loadLocalSettingsStore(
   storage: EncryptedStorage,
   onWriteError: (error: unknown) => void,
 ): Promise<LocalSettingsStore> {
-  const names = await storage.listNames(NAME_PREFIX);
-  const entries = await Promise.all(
-    names.map(async (name) => [name, await storage.readValue(NAME_PREFIX + name)]),
-  );
+  const entries = await readEntries(storage);
   const state = createStore<Record<string, unknown>>(() => Object.fromEntries(entries));
 
   return {
@@ -42,6 +46,13 @@ export async function loadLocalSettingsStore(
         ? storage.removeValues([NAME_PREFIX + name])
         : storage.writeValues([[NAME_PREFIX + name, value]]);
       return write.catch(onWriteError);
+    },
+    async copyMissingValues(source) {
+      const missingEntries = (await readEntries(source)).filter(
+        ([name]) => state.getState()[name] === undefined,
+      );
+      await storage.writeValues(missingEntries.map(([name, value]) => [NAME_PREFIX + name, value]));
+      state.setState(Object.fromEntries(missingEntries));
     },
   };
 }

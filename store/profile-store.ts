@@ -14,11 +14,15 @@ export interface ProfileStore {
   updateProfile(request: () => Promise<Profile>): Promise<void>;
 }
 
+export function readStoredProfile(storage: EncryptedStorage): Promise<Profile | undefined> {
+  return storage.readValue(STORAGE_NAME);
+}
+
 export async function loadProfileStore(
   storage: EncryptedStorage,
   fetchInitialProfile: () => Promise<Profile>,
 ): Promise<ProfileStore> {
-  const storedProfile = await storage.readValue<Profile>(STORAGE_NAME);
+  const storedProfile = await readStoredProfile(storage);
   const initialProfile = storedProfile ?? (await fetchInitialProfile());
   if (!storedProfile) await storage.writeValues([[STORAGE_NAME, initialProfile]]);
 

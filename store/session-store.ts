@@ -1,33 +1,34 @@
 /** Decides which account is open, from launch and sign-in to sign-out and deletion. */
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, hasErrorCode } from '@/lib/api/api-error';
-import { createAuthSession } from '@/lib/api/auth-session';
-import { createMemberApi } from '@/lib/api/member-api';
 import type { Profile, TokenPair } from '@/lib/api/types';
-import { deleteKeyring, loadKeyring } from '@/lib/keys/keyring';
-import { parseRecoveryKeys, type RecoveryKeyError } from '@/lib/keys/recovery-key';
+import type { RecoveryKeyError } from '@/lib/keys/recovery-key';
 import {
   type Credentials,
   deleteCredentials,
+  type ErasureReason,
   readCredentials,
   writeCredentials,
 } from '@/lib/storage/credentials';
-import { createUserStorage } from '@/lib/storage/encrypted-storage';
-import { RecordRepository } from '@/lib/storage/record-repository';
-import {
-  eraseStoredData,
-  getUserPrefix,
-  listStorageScopes,
-  listStoredKeyIds,
-} from '@/lib/storage/storage-scope';
+import { StorageWriteError } from '@/lib/storage/storage-errors';
+import { listStorageScopes, listStoredKeyIds } from '@/lib/storage/storage-scope';
 
-import { type Account, type Identity, openAccount } from './account';
+import { type Account, openAccount } from './account';
 import { startBackgroundSync } from './background-sync';
 import type { Environment } from './environment';
+import {
+  createIdentity,
+  hasUsableKey,
+  parseAccountKeys,
+  registerAccountKey,
+  type SessionIdentity,
+} from './identity';
 import { applyAddedKeys, markKeysSaved } from './key-recovery';
 import type { LocalSetting } from './local-settings-store';
 import { createMember, type Member } from './member';
+import { eraseSignedInUser, eraseUserData, repairUserData } from './user-data';
 
 export const IS_REMINDER_SETUP_PENDING: LocalSetting<boolean> = {
   name: 'isReminderSetupPending',
@@ -35,18 +36,25 @@ export const IS_REMINDER_SETUP_PENDING: LocalSetting<boolean> = {
 };
 
 export type SessionState =
-  | { status: 'loading' | 'keyRequired' | 'storageError' }
+  | { status: 'loading' | 'keyRequired' }
+  | { status: 'storageError'; operation: 'read' | 'write' }
   | { status: 'signedOut'; hasStoredData: boolean }
   | { status: 'restoring'; account: Account }
   | { status: 'ready'; member: Member };
 
+/** An action rejects with an `ApiError` when a request fails. A storage failure becomes `storageError`. */
 export interface SessionStore {
   state: StoreApi<SessionState>;
   loadSession(): Promise<void>;
   signIn(tokens: TokenPair, profile: Profile): Promise<void>;
   submitRecoveryKey(input: string): Promise<RecoveryKeyError | null>;
   continueWithoutKey(): Promise<void>;
+  /** Repeats the action that ended in `storageError`. */
+  retryFailedAction(): Promise<void>;
+  /** Sets unreadable values aside, then repeats that action. */
   restoreFromServer(): Promise<void>;
+  /** Signs out and erases nothing, for when the user cannot check what is unsent. */
+  leaveAccount(): Promise<void>;
   /** Erases the records and keeps the keys. */
   signOut(): Promise<void>;
   /** Erases nothing unless the server confirms the deletion. */
@@ -54,47 +62,66 @@ export interface SessionStore {
   closeAccount(): Promise<void>;
 }
 
+type Transition = () => Promise<void>;
+
 export function createSessionStore(environment: Environment): SessionStore {
   const { services, toasts } = environment;
-  const { secretStorage, transport } = services;
+  const { notifier, secretStorage } = services;
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   const setState = (nextState: SessionState): void => state.setState(nextState, true);
-  let identity: Identity | null = null;
+  /** Transitions run one at a time, so none sees an account that is half open or half erased. */
+  const transitionLock = new Mutex();
+  let identity: SessionIdentity | null = null;
   let openedAccount: Account | null = null;
+  let stopBackgroundSync: (() => void) | undefined;
+  let failedTransition: Transition = resumeStoredSession;
+  /** Known even when that user's keys could not be read. */
+  let lastLoadedUserId: string | null = null;
 
-  function requireIdentity(): Identity {
+  function runTransition(transition: Transition): Promise<void> {
+    return transitionLock.runExclusive(async () => {
+      try {
+        await transition();
+      } catch (error) {
+        if (error instanceof ApiError && state.getState().status !== 'loading') throw error;
+        await showStorageError(error instanceof StorageWriteError ? 'write' : 'read', transition);
+      }
+    });
+  }
+
+  function requireIdentity(): SessionIdentity {
     if (!identity) throw new Error(`No user is signed in at status=${state.getState().status}`);
     return identity;
   }
 
-  async function createIdentity(
-    { userId, tokens }: Credentials,
-    signInProfile: Profile | null,
-  ): Promise<Identity> {
-    // A response can arrive after a sign-out, and must not touch the next user's state.
-    const isCurrent = (): boolean => identity?.api === api;
-    const api = createMemberApi(
-      createAuthSession(transport, tokens, {
-        async onTokensChanged(changedTokens) {
-          if (isCurrent()) await writeCredentials(secretStorage, { userId, tokens: changedTokens });
-        },
-        onAccountDeleted() {
-          if (isCurrent()) void eraseDeletedAccount(userId);
-        },
-      }),
-    );
-    return { userId, api, signInProfile, keyring: await loadKeyring(services, userId) };
+  async function loadIdentity(credentials: Credentials): Promise<SessionIdentity> {
+    const { userId } = credentials;
+    lastLoadedUserId = userId;
+    const loadedIdentity = await createIdentity(services, credentials, {
+      onAccountDeleted: () => void runTransition(() => eraseUser(userId, 'accountDeletion')),
+      onTokensChanged: (tokens) =>
+        void transitionLock.runExclusive(async () => {
+          // A response can arrive after a sign-out, and must not touch the next user's credentials.
+          if (identity?.authSession !== loadedIdentity.authSession) return;
+          // If the write fails, the stored refresh token is still valid or the next launch asks again.
+          await writeCredentials(secretStorage, { userId, tokens }).catch(() => undefined);
+        }),
+    });
+    return loadedIdentity;
   }
 
   async function closeAccount(): Promise<void> {
     const account = openedAccount;
     openedAccount = null;
+    stopBackgroundSync?.();
+    stopBackgroundSync = undefined;
     toasts.dismissToast();
     await account?.close();
   }
 
-  async function showStorageError(): Promise<void> {
-    setState({ status: 'storageError' });
+  async function showStorageError(operation: 'read' | 'write', transition: Transition): Promise<void> {
+    failedTransition = transition;
+    setState({ status: 'storageError', operation });
     await closeAccount();
   }
 
@@ -104,119 +131,142 @@ export function createSessionStore(environment: Environment): SessionStore {
   }
 
   /** A returning member writes nothing before the first pull, so a new phone cannot overwrite history. */
-  function enterAfterFirstPull(account: Account): void {
+  function showAfterFirstPull(account: Account): void {
+    const isReady = (): boolean => account.repository.getCheckpoint().hasCompletedFirstPull;
+    if (isReady()) return setState({ status: 'ready', member: createMember(account) });
     setState({ status: 'restoring', account });
     const unsubscribe = account.sync.state.subscribe(() => {
-      if (!account.repository.getCheckpoint().hasCompletedFirstPull) return;
+      if (!isReady()) return;
       unsubscribe();
-      setState({ status: 'ready', member: createMember(account) });
+      showAfterFirstPull(account);
     });
     account.addCleanup(unsubscribe);
   }
 
-  async function enterAccount(): Promise<void> {
+  async function enterAccount({ isNewAccount = false } = {}): Promise<void> {
     await closeAccount();
-    try {
-      const account = await openAccount(environment, requireIdentity(), showStorageError);
-      openedAccount = account;
-      await applyAddedKeys(account);
-      // No phone has written to an account that had no key, so there is no history to wait for.
-      if (account.signInProfile?.keyId === null) {
-        await account.repository.applyServerRecords([], { hasCompletedFirstPull: true });
-        await account.localSettings.setValue(IS_REMINDER_SETUP_PENDING, true);
-      }
-      startBackgroundSync(account);
-      if (!account.repository.getCheckpoint().hasCompletedFirstPull) enterAfterFirstPull(account);
-      else setState({ status: 'ready', member: createMember(account) });
-    } catch (error) {
-      if (hasErrorCode(error, 'sign_in_expired')) await showSignedOut();
-      else if (error instanceof ApiError) throw error;
-      else await showStorageError();
+    const account: Account | null = await openAccount(environment, requireIdentity(), () =>
+      runTransition(async () => {
+        if (openedAccount === account) await showStorageError('read', resumeStoredSession);
+      }),
+    ).catch((error: unknown) => {
+      if (hasErrorCode(error, 'sign_in_expired')) return null;
+      throw error;
+    });
+    if (!account) return showSignedOut();
+
+    openedAccount = account;
+    await applyAddedKeys(account);
+    if (isNewAccount) {
+      await account.repository.applyServerRecords([], { hasCompletedFirstPull: true });
+      await account.localSettings.setValue(IS_REMINDER_SETUP_PENDING, true);
     }
+    stopBackgroundSync = startBackgroundSync(account);
+    showAfterFirstPull(account);
   }
 
-  async function enterAccountOrAskForKey(accountKeyId: string | null): Promise<void> {
-    const { keyring, userId } = requireIdentity();
-    const usableKeyIds = [accountKeyId, ...(await listStoredKeyIds(services, userId))];
-    if (usableKeyIds.some(keyring.findKey)) await enterAccount();
+  async function resumeStoredSession(): Promise<void> {
+    const credentials = await readCredentials(secretStorage);
+    if (!credentials) return showSignedOut();
+    if (credentials.pendingErasure) {
+      await eraseSignedInUser(services, credentials.userId, credentials.pendingErasure);
+      return showSignedOut();
+    }
+    // Tokens without stored data have survived an iOS reinstall in the keychain.
+    if ((await listStoredKeyIds(services, credentials.userId)).length === 0) return leaveAccount();
+
+    identity = await loadIdentity(credentials);
+    if (await hasUsableKey(services, identity)) await enterAccount();
     else setState({ status: 'keyRequired' });
   }
 
-  async function eraseSignedInUser(userId: string): Promise<void> {
-    identity = null;
-    await closeAccount();
-    await services.notifier.cancelAllNotifications();
-    await eraseStoredData(services, getUserPrefix(userId));
-    await deleteCredentials(secretStorage);
+  async function startSession(tokens: TokenPair, profile: Profile): Promise<void> {
+    const credentials = { userId: profile.id, tokens };
+    const newIdentity = await loadIdentity(credentials);
+    const signInProfile = profile.keyId === null ? await registerAccountKey(newIdentity) : profile;
+    if (openedAccount) {
+      await closeAccount();
+      await notifier.cancelAllNotifications();
+    }
+    identity = { ...newIdentity, signInProfile };
+    await writeCredentials(secretStorage, credentials);
+    // No phone has written to an account that had no key, so there is no history to wait for.
+    if (await hasUsableKey(services, identity)) await enterAccount({ isNewAccount: profile.keyId === null });
+    else setState({ status: 'keyRequired' });
   }
 
-  async function eraseDeletedAccount(userId: string): Promise<void> {
-    await eraseSignedInUser(userId);
-    await deleteKeyring(secretStorage, userId);
+  /** Keeps the account open, and with it the screens, unsaved input and running timer. */
+  function renewSession(account: Account, tokens: TokenPair): void {
+    requireIdentity().authSession.replaceTokens(tokens);
+    stopBackgroundSync?.();
+    stopBackgroundSync = startBackgroundSync(account);
+  }
+
+  /** Does not wait, so that it works offline. A token that was not revoked is no longer stored anywhere. */
+  function revokeTokens(): void {
+    identity?.api.revokeTokens().catch(() => undefined);
+  }
+
+  async function leaveAccount(): Promise<void> {
+    await closeAccount();
+    revokeTokens();
+    await deleteCredentials(secretStorage);
+    await notifier.cancelAllNotifications();
     await showSignedOut();
   }
 
-  async function loadSession(): Promise<void> {
-    try {
-      const credentials = await readCredentials(secretStorage);
-      if (!credentials) return await showSignedOut();
-      // Tokens without stored data have survived an iOS reinstall in the keychain.
-      if ((await listStoredKeyIds(services, credentials.userId)).length === 0) {
-        await deleteCredentials(secretStorage);
-        return await showSignedOut();
-      }
-      identity = await createIdentity(credentials, null);
-      await enterAccountOrAskForKey(null);
-    } catch {
-      await showStorageError();
-    }
+  async function eraseUser(userId: string, reason: ErasureReason): Promise<void> {
+    if (identity?.userId !== userId) return eraseUserData(services, userId, reason);
+    await closeAccount();
+    if (reason === 'signOut') revokeTokens();
+    await eraseSignedInUser(services, userId, reason);
+    await showSignedOut();
   }
 
   return {
     state,
-    loadSession,
-    closeAccount,
+    loadSession: () => runTransition(resumeStoredSession),
+    retryFailedAction: () => runTransition(failedTransition),
+    leaveAccount: () => runTransition(leaveAccount),
 
-    async signIn(tokens, profile) {
-      const credentials = { userId: profile.id, tokens };
-      identity = await createIdentity(credentials, profile);
-      await writeCredentials(secretStorage, credentials);
-      let accountKeyId = profile.keyId;
-      if (accountKeyId === null) {
-        await identity.keyring.generateKeyIfEmpty();
-        accountKeyId = (await identity.api.registerKey(identity.keyring.getPrimaryKey().id)).keyId;
-      }
-      await enterAccountOrAskForKey(accountKeyId);
-    },
+    signIn: (tokens, profile) =>
+      runTransition(async () => {
+        if (openedAccount?.userId === profile.id) renewSession(openedAccount, tokens);
+        else await startSession(tokens, profile);
+      }),
 
     async submitRecoveryKey(input) {
-      const { keyring, signInProfile, userId } = requireIdentity();
-      const expectedKeyIds = [signInProfile?.keyId ?? null, ...(await listStoredKeyIds(services, userId))];
-      const { keys, error } = await parseRecoveryKeys(services.cipher, input, expectedKeyIds);
+      const submittingIdentity = requireIdentity();
+      const { keys, error } = await parseAccountKeys(services, submittingIdentity, input);
       if (error) return error;
-      for (const key of keys) await keyring.addKey(key);
-      await enterAccount();
-      if (openedAccount) await markKeysSaved(openedAccount, keys);
+      await runTransition(async () => {
+        if (identity !== submittingIdentity) return;
+        for (const key of keys) await submittingIdentity.keyring.addKey(key);
+        await enterAccount();
+        if (openedAccount) await markKeysSaved(openedAccount, keys);
+      });
       return null;
     },
 
-    async continueWithoutKey() {
-      await requireIdentity().keyring.generateKeyIfEmpty();
-      await enterAccount();
-    },
+    continueWithoutKey: () =>
+      runTransition(async () => {
+        await requireIdentity().keyring.generateKeyIfEmpty();
+        await enterAccount();
+      }),
 
-    async restoreFromServer() {
-      const { keyring, userId } = requireIdentity();
-      await RecordRepository.repairStorage(createUserStorage(services, userId, keyring.getPrimaryKey()));
-      await enterAccount();
+    restoreFromServer() {
+      const transition = failedTransition;
+      return runTransition(async () => {
+        // Without a user id the credentials are what is unreadable, and a new sign-in replaces them.
+        if (lastLoadedUserId === null) return leaveAccount();
+        await repairUserData(services, lastLoadedUserId);
+        await transition();
+      });
     },
 
     async signOut() {
-      const { api, userId } = requireIdentity();
-      await eraseSignedInUser(userId);
-      await showSignedOut();
-      // Sign-out also works offline. A token that was not revoked is no longer stored anywhere.
-      api.revokeTokens().catch(() => undefined);
+      const { userId } = requireIdentity();
+      await runTransition(() => eraseUser(userId, 'signOut'));
     },
 
     async deleteAccount() {
@@ -224,7 +274,12 @@ export function createSessionStore(environment: Environment): SessionStore {
       await api.deleteAccount().catch((error: unknown) => {
         if (!hasErrorCode(error, 'account_deleted')) throw error;
       });
-      await eraseDeletedAccount(userId);
+      await runTransition(() => eraseUser(userId, 'accountDeletion'));
+    },
+
+    async closeAccount() {
+      // The second call closes an account that a transition in progress is about to open.
+      await Promise.all([closeAccount(), transitionLock.runExclusive(closeAccount)]);
     },
   };
 }

@@ -1,7 +1,7 @@
 /** Shows every key of this phone, to copy or share. */
 import { Fragment, type ReactNode, useState } from 'react';
 
-import { useMember } from '@/components/hooks/use-member';
+import { useMember, useRecords } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
 import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
 import { RecoveryKeyCard } from '@/components/recovery/RecoveryKeyCard';
@@ -9,11 +9,13 @@ import { useKeyStatus } from '@/components/recovery/use-key-status';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { Notice } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { formatRecoveryKeys } from '@/lib/keys/recovery-key';
+import { hasLockedRecords } from '@/lib/records/locked-records';
 import { markKeysSaved } from '@/store/key-recovery';
 
 const STRINGS = RECOVERY_STRINGS.save;
@@ -22,6 +24,8 @@ export default function RecoveryKeyScreen(): ReactNode {
   const member = useMember();
   const { areKeysSaved, hasAccountKey } = useKeyStatus();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isCopied, setIsCopied] = useState(false);
+  const isKeyMissing = useRecords(hasLockedRecords) || !hasAccountKey;
   const { textSharing } = member.services;
   const keys = member.keyring.listKeys();
 
@@ -35,16 +39,31 @@ export default function RecoveryKeyScreen(): ReactNode {
     else setIsConfirming(!areKeysSaved);
   }
 
+  // The clipboard is not a copy that lasts, so the reminder continues until the user confirms.
   async function copyKeys(): Promise<void> {
     await textSharing.copyText(formatRecoveryKeys(keys));
     member.toasts.showToast({ message: STRINGS.copied, tone: 'success' });
-    await confirmSaved();
+    setIsCopied(true);
   }
 
+  const showShareError = (): void => member.toasts.showToast({ message: STRINGS.shareError });
   const footer = (
     <>
-      <Button label={STRINGS.share} icon="share-outline" onPress={shareKeys} />
-      <Button label={STRINGS.copy} icon="copy-outline" variant="tonal" onPress={copyKeys} />
+      {isCopied && !areKeysSaved ? (
+        <Button label={STRINGS.confirmPasted} icon="checkmark" onPress={confirmSaved} />
+      ) : (
+        <Button
+          label={STRINGS.share}
+          icon="share-outline"
+          onPress={() => shareKeys().catch(showShareError)}
+        />
+      )}
+      <Button
+        label={STRINGS.copy}
+        icon="copy-outline"
+        variant="tonal"
+        onPress={() => copyKeys().catch(showShareError)}
+      />
     </>
   );
   return (
@@ -61,7 +80,8 @@ export default function RecoveryKeyScreen(): ReactNode {
       <AppText variant="caption" color="onSurfaceVariant">
         {STRINGS.hint}
       </AppText>
-      {!hasAccountKey && <LockedEntriesNotice />}
+      {areKeysSaved && <Notice tone="success" icon="checkmark-circle-outline" title={STRINGS.saved} />}
+      {isKeyMissing && <LockedEntriesNotice />}
       <ConfirmationSheet
         isOpen={isConfirming}
         title={STRINGS.confirmTitle}

@@ -2,6 +2,7 @@
 
 export const RECOVERY_STRINGS = {
   title: 'Recovery key',
+  switchAccount: 'Use another account',
   save: {
     title: 'One thing to keep for future you',
     message:
@@ -11,10 +12,13 @@ export const RECOVERY_STRINGS = {
     share: 'Save it somewhere',
     copy: 'Copy',
     copied: 'Copied. Paste it somewhere safe.',
+    shareError: 'That didn’t work. You can also write the key down.',
     confirmTitle: 'Did you save it?',
     confirmMessage: 'If it’s somewhere safe, we’ll stop reminding you.',
     confirm: 'Yes, it’s saved',
     notYet: 'Not yet',
+    confirmPasted: 'I’ve saved it',
+    saved: 'Saved. Future you says thanks.',
   },
   prompt: {
     message: 'Save your recovery key, so your moods and journal can move to a new phone.',
@@ -32,6 +36,8 @@ export const RECOVERY_STRINGS = {
         'A recovery key has 54 letters and numbers. Check that it’s all there, with nothing extra.',
       mistyped: 'One of the characters looks different. Compare it with your saved key.',
       otherAccount: 'That key belongs to a different account.',
+      alreadyAdded:
+        'This phone already has that key. Use the one shown on the phone that wrote the locked entries.',
     },
     interruptedTitle: 'That didn’t go through',
     interruptedMessage: 'Nothing is lost. Check your connection and free space, then try again.',
@@ -50,14 +56,34 @@ export const RECOVERY_STRINGS = {
     message: 'Your history is on its way to this phone.',
     progress: 'Download progress',
     interrupted: 'Everything so far is saved. We’ll carry on when you’re connected.',
+    errorTitle: 'The download has paused',
+    errorMessage: 'Everything so far is saved. Check that your phone has some free space. We’ll keep trying.',
   },
   storageError: {
     title: 'We couldn’t open your entries',
     message:
       'Nothing has been changed or erased. Try again, or bring back the synced copy. Anything we can still read on this phone is kept.',
     restore: 'Restore from my account',
-    restoreErrorTitle: 'We couldn’t restore just now',
-    restoreErrorMessage: 'Nothing was erased. Free up some space or restart your phone, then try again.',
+    retryErrorTitle: 'That didn’t work yet',
+    retryErrorMessage: 'Check your connection and free space, or restart your phone.',
+  },
+  storageFull: {
+    title: 'Your phone needs a little room',
+    message: 'We couldn’t save to this phone. Nothing is lost. Free up some space, then try again.',
+  },
+  previousAccount: {
+    title: 'Earlier entries are on this phone',
+    message: 'They’re from an earlier account with your email address, and this may be the only copy.',
+    action: 'Choose what to do',
+    transferTitle: 'Add your earlier entries?',
+    transferMessage:
+      'Everything this phone could open moves into this account and syncs. Entries that were locked can’t move.',
+    transfer: 'Add them',
+    transferred: 'Your earlier entries are back',
+    erase: 'Erase them',
+    confirmErase: 'Yes, erase them',
+    eraseTitle: 'Erase your earlier entries?',
+    eraseMessage: 'This can’t be undone. Nothing in your current account changes.',
   },
   signInAgain: {
     title: 'Please sign in again',

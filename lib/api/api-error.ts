@@ -10,6 +10,7 @@ export type ApiErrorCode =
 
 const RETRYABLE_CODES: readonly ApiErrorCode[] = [
   'database_unavailable',
+  'internal_error',
   'language_model_unavailable',
   'mail_unavailable',
   'network_unreachable',

@@ -3,18 +3,20 @@ import type { Transport } from '@/lib/services/transport';
 
 import { ApiError, hasErrorCode } from './api-error';
 import { refreshTokens } from './auth-api';
-import { type ApiCall, sendRequest } from './send-request';
+import { type ApiCall, type RequestOptions, sendRequest } from './send-request';
 import type { TokenPair } from './types';
 
 export interface AuthSessionListeners {
   /** Receives null when the server has refused the refresh token. */
-  onTokensChanged?(tokens: TokenPair | null): Promise<void>;
+  onTokensChanged?(tokens: TokenPair | null): void;
   onAccountDeleted?(): void;
 }
 
 export interface AuthSession {
   getAccessToken(): string | null;
-  sendRequest<Data>(call: ApiCall<Data>, timeoutMs?: number): Promise<Data>;
+  /** Takes the tokens of a new sign-in by the same member. */
+  replaceTokens(tokens: TokenPair): void;
+  sendRequest<Data>(call: ApiCall<Data>, options?: RequestOptions): Promise<Data>;
 }
 
 export function createAuthSession(
@@ -29,33 +31,39 @@ export function createAuthSession(
     return tokens;
   }
 
-  async function renewTokens(): Promise<void> {
-    try {
-      tokens = await refreshTokens(transport, requireTokens().refreshToken);
-    } catch (error) {
-      if (!hasErrorCode(error, 'invalid_token')) throw error;
-      tokens = null;
-    }
-    await listeners.onTokensChanged?.(tokens);
+  function setTokens(newTokens: TokenPair | null): void {
+    tokens = newTokens;
+    listeners.onTokensChanged?.(newTokens);
   }
 
-  async function sendWithRefresh<Data>(call: ApiCall<Data>, timeoutMs?: number): Promise<Data> {
-    const sendOnce = (): Promise<Data> =>
-      sendRequest(transport, call, { accessToken: requireTokens().accessToken, timeoutMs });
+  async function renewTokens(refusedTokens: TokenPair): Promise<void> {
+    const newTokens = await refreshTokens(transport, refusedTokens.refreshToken).catch((error: unknown) => {
+      if (hasErrorCode(error, 'invalid_token')) return null;
+      throw error;
+    });
+    // A late response must not replace the tokens of a newer sign-in.
+    if (tokens === refusedTokens) setTokens(newTokens);
+  }
+
+  async function sendWithRefresh<Data>(call: ApiCall<Data>, options?: RequestOptions): Promise<Data> {
+    const sendOnce = ({ accessToken }: TokenPair): Promise<Data> =>
+      sendRequest(transport, call, { ...options, accessToken });
+    const sentTokens = requireTokens();
     try {
-      return await sendOnce();
+      return await sendOnce(sentTokens);
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_token')) throw error;
-      await renewTokens();
-      return sendOnce();
+      if (tokens === sentTokens) await renewTokens(sentTokens);
+      return sendOnce(requireTokens());
     }
   }
 
   return {
     getAccessToken: () => tokens?.accessToken ?? null,
-    async sendRequest(call, timeoutMs) {
+    replaceTokens: setTokens,
+    async sendRequest(call, options) {
       try {
-        return await sendWithRefresh(call, timeoutMs);
+        return await sendWithRefresh(call, options);
       } catch (error) {
         if (hasErrorCode(error, 'account_deleted')) listeners.onAccountDeleted?.();
         throw error;

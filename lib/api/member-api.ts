@@ -30,16 +30,25 @@ export function createMemberApi({ getAccessToken, sendRequest }: AuthSession): M
     registerKey: (keyId) => sendRequest((client) => client.PUT('/me/key', { body: { keyId } })),
     updateEntitlement: (receipt) =>
       sendRequest((client) => client.PUT('/me/entitlement', { body: { receipt } })),
-    deleteAccount: () => sendRequest((client) => client.DELETE('/me')),
-    revokeTokens: () => sendRequest((client) => client.POST('/auth/logout')),
+    deleteAccount: () => sendRequest((client) => client.DELETE('/me'), { successStatus: 204 }),
+    revokeTokens: () => sendRequest((client) => client.POST('/auth/logout'), { successStatus: 204 }),
     pushRecords: (records) =>
-      sendRequest((client) => client.POST('/sync', { body: { records } }), SYNC_TIMEOUT_MS),
+      sendRequest((client) => client.POST('/sync', { body: { records } }), {
+        timeoutMs: SYNC_TIMEOUT_MS,
+        successStatus: 204,
+      }),
     pullRecords: (since) =>
-      sendRequest((client) => client.GET('/sync', { params: { query: { since } } }), SYNC_TIMEOUT_MS),
+      sendRequest((client) => client.GET('/sync', { params: { query: { since } } }), {
+        timeoutMs: SYNC_TIMEOUT_MS,
+      }),
     createJournalReply: (messages) =>
-      sendRequest((client) => client.POST('/journal/reply', { body: { messages } }), JOURNAL_TIMEOUT_MS),
+      sendRequest((client) => client.POST('/journal/reply', { body: { messages } }), {
+        timeoutMs: JOURNAL_TIMEOUT_MS,
+      }),
     createJournalSummary: (messages) =>
-      sendRequest((client) => client.POST('/journal/summary', { body: { messages } }), JOURNAL_TIMEOUT_MS),
+      sendRequest((client) => client.POST('/journal/summary', { body: { messages } }), {
+        timeoutMs: JOURNAL_TIMEOUT_MS,
+      }),
     getJournalUsage: () => sendRequest((client) => client.GET('/journal/usage')),
   };
 }

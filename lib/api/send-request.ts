@@ -3,11 +3,14 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Transport } from '@/lib/services/transport';
 
-import { ApiError } from './api-error';
+import { ApiError, type ApiErrorCode } from './api-error';
 import type { paths } from './schema.generated';
 import type { ApiSchemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A proxy's error page has no `code`. */
+const PROXY_ERROR_CODES: Record<number, ApiErrorCode> = { 413: 'body_too_large', 429: 'rate_limited' };
 
 interface ApiResult<Data> {
   data?: Data;
@@ -20,12 +23,14 @@ export type ApiCall<Data> = (client: Client<paths>) => Promise<ApiResult<Data>>;
 export interface RequestOptions {
   accessToken?: string;
   timeoutMs?: number;
+  /** Any other 2xx did not come from the API: a captive portal answers 200 to everything. */
+  successStatus?: 200 | 204;
 }
 
 export async function sendRequest<Data>(
   transport: Transport,
   call: ApiCall<Data>,
-  { accessToken, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
+  { accessToken, timeoutMs = REQUEST_TIMEOUT_MS, successStatus = 200 }: RequestOptions = {},
 ): Promise<Data> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
@@ -52,10 +57,9 @@ export async function sendRequest<Data>(
   }
 
   const { data, error, response } = result;
-  if (response.ok) return data as Data;
-  // A proxy's error page has no `code`.
+  if (response.status === successStatus && (successStatus === 204 || data)) return data as Data;
   throw new ApiError(
-    error?.code ?? 'unexpected_response',
+    error?.code ?? PROXY_ERROR_CODES[response.status] ?? 'unexpected_response',
     `${description} returned status=${response.status}`,
     {
       fieldErrors: error?.detail,

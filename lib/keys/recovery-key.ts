@@ -11,7 +11,7 @@ export const RECOVERY_KEY_LENGTH = ENCODED_KEY_LENGTH + CHECKSUM_LENGTH;
 /** The last key character holds one bit and four bits of padding, so it is 0 or G. */
 const RECOVERY_KEY_PATTERN = /^[0-9A-HJKMNP-TV-Z]{51}[0G][0-9A-HJKMNP-TV-Z]{2}$/;
 
-export type RecoveryKeyError = 'wrongLength' | 'mistyped' | 'otherAccount';
+export type RecoveryKeyError = 'wrongLength' | 'mistyped' | 'otherAccount' | 'alreadyAdded';
 export type RecoveryKeyResult = { keys: UserKey[]; error: null } | { keys: null; error: RecoveryKeyError };
 
 function encodeRecoveryKey(key: UserKey): string {

@@ -1,5 +1,7 @@
 /** How each record type is stored and protected. */
+import type { WireRecord } from '@/lib/api/types';
 import { getIsoMonth } from '@/lib/app-date';
+import { hashString } from '@/lib/hash';
 
 import type { AppRecord, PrivateRecord, RecordDraft, RecordOfType, RecordType } from './types';
 
@@ -14,31 +16,66 @@ interface RecordTypeDefinition<Item> {
   isLoadedLazily?: boolean;
   /** The values that replace the user's text on deletion. */
   erasedFields?: Partial<Item>;
+  /** The values of each enum field that this release can show. */
+  enumValues?: { [Field in keyof Item]?: Item[Field][] };
 }
 
 const END_TO_END = { isEndToEndEncrypted: true, erasedFields: { content: null, ciphertext: undefined } };
 
 export const RECORD_TYPE_DEFINITIONS: { [Type in RecordType]: RecordTypeDefinition<RecordOfType<Type>> } = {
-  moodEntry: { ...END_TO_END, partitionField: 'date' },
-  journalSession: { ...END_TO_END, partitionField: 'date', isLoadedLazily: true },
-  journalMessage: { ...END_TO_END, partitionField: 'at', isLoadedLazily: true },
+  moodEntry: { ...END_TO_END, partitionField: 'date', enumValues: { slot: ['morning', 'evening'] } },
+  journalSession: {
+    ...END_TO_END,
+    partitionField: 'date',
+    isLoadedLazily: true,
+    enumValues: { kind: ['chat', 'note'] },
+  },
+  journalMessage: {
+    ...END_TO_END,
+    partitionField: 'at',
+    isLoadedLazily: true,
+    enumValues: { role: ['user', 'ai'] },
+  },
   safetyPlanItem: END_TO_END,
   habit: { erasedFields: { name: '', icon: '' } },
   habitCheck: { partitionField: 'date' },
-  task: { partitionField: 'createdAt', erasedFields: { title: '', steps: [] } },
-  dayPlan: { partitionField: 'date' },
-  focusSession: { partitionField: 'date' },
+  task: {
+    partitionField: 'createdAt',
+    erasedFields: { title: '', steps: [] },
+    enumValues: { status: ['open', 'done'] },
+  },
+  dayPlan: {
+    partitionField: 'date',
+    enumValues: { mode: ['home', 'office', 'school', 'study', 'chores_childcare', 'rest'] },
+  },
+  focusSession: {
+    partitionField: 'date',
+    enumValues: { phase: ['focus', 'break', 'finished', 'abandoned'] },
+  },
   badge: {},
   preference: {},
 };
 
 export const RECORD_TYPES = Object.keys(RECORD_TYPE_DEFINITIONS) as RecordType[];
 
+/** Changes whenever a release changes what `isSupportedRecord` accepts. */
+export const RECORD_SCHEMA_HASH = hashString(
+  JSON.stringify(RECORD_TYPES.map((type) => [type, RECORD_TYPE_DEFINITIONS[type].enumValues])),
+);
+
 /** `<type>/<YYYY-MM>`, or `<type>/all`. */
 export type PartitionId = string;
 
 export function isKnownRecordType(type: string): type is RecordType {
-  return type in RECORD_TYPE_DEFINITIONS;
+  return RECORD_TYPES.some((knownType) => knownType === type);
+}
+
+/** False for a type or enum value that only a newer release knows. A deletion needs only a known type. */
+export function isSupportedRecord(record: WireRecord): boolean {
+  if (!isKnownRecordType(record.type)) return false;
+  const fields: Record<string, unknown> = record;
+  const enumEntries = Object.entries<unknown[]>(RECORD_TYPE_DEFINITIONS[record.type].enumValues ?? {});
+  return record.deleted || enumEntries.every(([field, values]) => values.includes(fields[field]));
 }
 
 export function getPartitionId(record: RecordDraft): PartitionId {

@@ -7,6 +7,15 @@ import type { PartitionId } from '@/lib/records/registry';
 import type { EncryptedStorage } from './encrypted-storage';
 
 const NAME_PREFIX = 'outbox/';
+/** About 700 KB when encrypted. Android caps AsyncStorage at 6 MB. */
+const MAX_STORED_ID_COUNT = 10_000;
+/**
+ * Stored in place of a partition's ids while the outbox exceeds `MAX_STORED_ID_COUNT`. A restart then
+ * queues the whole partition, which is safe because a repeated push changes nothing.
+ */
+const WHOLE_PARTITION = '*';
+
+type StoredIds = string[] | typeof WHOLE_PARTITION;
 
 export interface OutboxEntry {
   partitionId: PartitionId;
@@ -23,11 +32,12 @@ export class Outbox {
     this.storage = storage;
   }
 
-  async loadEntries(): Promise<void> {
-    const partitions = (await this.storage.listNames(NAME_PREFIX)).map(
-      async (partitionId) =>
-        [partitionId, new Set(await this.storage.readValue<string[]>(NAME_PREFIX + partitionId))] as const,
-    );
+  async loadEntries(listRecordIds: (partitionId: PartitionId) => Promise<string[]>): Promise<void> {
+    const partitions = (await this.storage.listNames(NAME_PREFIX)).map(async (partitionId) => {
+      const storedIds = await this.storage.readValue<StoredIds>(NAME_PREFIX + partitionId);
+      const recordIds = storedIds === WHOLE_PARTITION ? await listRecordIds(partitionId) : storedIds;
+      return [partitionId, new Set(recordIds)] as const;
+    });
     this.publishPartitions(await Promise.all(partitions));
   }
 
@@ -51,10 +61,15 @@ export class Outbox {
       for (const { recordId } of group) recordIds[operation](recordId);
       return [partitionId, recordIds] as const;
     });
+    const addedCount = sumBy(
+      partitions,
+      ([partitionId, ids]) => ids.size - (this.idsByPartition.get(partitionId)?.size ?? 0),
+    );
+    const isOverLimit = this.entryCount.getState() + addedCount > MAX_STORED_ID_COUNT;
     await this.storage.writeValues(
       partitions
         .filter(([, ids]) => ids.size > 0)
-        .map(([partitionId, ids]) => [NAME_PREFIX + partitionId, [...ids]]),
+        .map(([partitionId, ids]) => [NAME_PREFIX + partitionId, isOverLimit ? WHOLE_PARTITION : [...ids]]),
     );
     await this.storage.removeValues(
       partitions.filter(([, ids]) => ids.size === 0).map(([partitionId]) => NAME_PREFIX + partitionId),

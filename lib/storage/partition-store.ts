@@ -1,7 +1,6 @@
 /** Keeps one stored value per record type and month, and publishes the loaded ones. */
 import { createStore } from 'zustand/vanilla';
 
-import { groupBy } from '@/lib/arrays';
 import type { Collection, Collections, Partition } from '@/lib/records/collection';
 import { getPartitionId, parsePartitionId, type PartitionId, RECORD_TYPES } from '@/lib/records/registry';
 import type { AppRecord, RecordDraft, RecordType } from '@/lib/records/types';
@@ -15,12 +14,6 @@ function createEmptyCollections(): Collections {
     RecordType,
     Map<string, never>
   >;
-}
-
-function addToPartition(partition: Partition | undefined, records: readonly AppRecord[]): Partition {
-  const recordsById = new Map(partition);
-  for (const record of records) recordsById.set(record.id, record);
-  return recordsById;
 }
 
 /** Not safe for concurrent use: `RecordRepository` calls it under its lock. */
@@ -44,7 +37,7 @@ export class PartitionStore {
     );
     const entries = missingIds.map(async (partitionId) => {
       const records = await this.storage.readValue<AppRecord[]>(NAME_PREFIX + partitionId);
-      return [partitionId, addToPartition(undefined, records ?? [])] as const;
+      return [partitionId, new Map(records?.map((record) => [record.id, record]))] as const;
     });
     this.publishPartitions(await Promise.all(entries));
   }
@@ -56,15 +49,38 @@ export class PartitionStore {
     return partition;
   }
 
+  async loadAllRecords(): Promise<AppRecord[]> {
+    const partitionIds = await this.listPartitionIds(RECORD_TYPES);
+    await this.loadPartitions(partitionIds);
+    return partitionIds.flatMap((partitionId) => [...this.getPartition(partitionId).values()]);
+  }
+
+  /** Also searches the other loaded months, because nothing stops an import from changing a record's date. */
   findStoredVersion(record: RecordDraft): AppRecord | undefined {
-    return this.getPartition(getPartitionId(record)).get(record.id);
+    const storedRecord = this.getPartition(getPartitionId(record)).get(record.id);
+    if (storedRecord) return storedRecord;
+    for (const partition of this.collections.getState()[record.type].values()) {
+      if (partition.has(record.id)) return partition.get(record.id);
+    }
+    return undefined;
   }
 
   /** Writes `records` and `otherEntries` in one transaction, then publishes the change. */
   async writeRecords(records: readonly AppRecord[], otherEntries: StorageEntry[] = []): Promise<void> {
-    const partitions = [...groupBy(records, getPartitionId)].map(
-      ([partitionId, group]) => [partitionId, addToPartition(this.getPartition(partitionId), group)] as const,
-    );
+    const copies = new Map<PartitionId, Map<string, AppRecord>>();
+    const getPartitionCopy = (partitionId: PartitionId): Map<string, AppRecord> => {
+      const copy = copies.get(partitionId) ?? new Map(this.getPartition(partitionId));
+      copies.set(partitionId, copy);
+      return copy;
+    };
+    for (const record of records) {
+      const partitionId = getPartitionId(record);
+      const previousPartitionId = getPartitionId(this.findStoredVersion(record) ?? record);
+      if (previousPartitionId !== partitionId) getPartitionCopy(previousPartitionId).delete(record.id);
+      getPartitionCopy(partitionId).set(record.id, record);
+    }
+
+    const partitions = [...copies];
     await this.storage.writeValues([
       ...partitions.map(
         ([partitionId, partition]) => [NAME_PREFIX + partitionId, [...partition.values()]] as const,

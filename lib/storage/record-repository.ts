@@ -1,9 +1,14 @@
 /** The single path by which records change. Each operation holds one lock from start to end. */
 import { Mutex } from 'async-mutex';
-import { dequal } from 'dequal/lite';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Collections } from '@/lib/records/collection';
+import {
+  type ConflictRule,
+  selectLatestVersions,
+  shouldAcceptImportedRecord,
+  shouldAcceptServerRecord,
+} from '@/lib/records/conflict-rules';
 import { getPartitionId, RECORD_TYPE_DEFINITIONS, RECORD_TYPES } from '@/lib/records/registry';
 import { reviseRecord } from '@/lib/records/revise-record';
 import type { AppRecord, RecordDraft, RecordType } from '@/lib/records/types';
@@ -13,6 +18,9 @@ import type { UserStorage } from './encrypted-storage';
 import { Outbox, type OutboxEntry } from './outbox';
 import { PartitionStore } from './partition-store';
 import { CHECKPOINT_NAME, INITIAL_CHECKPOINT, readCheckpoint, type SyncCheckpoint } from './sync-checkpoint';
+
+/** The most partitions that a lazy load reads before it lets a waiting save take the lock. */
+const LOAD_BATCH_SIZE = 6;
 
 export type DraftBuilder = (collections: Collections) => readonly RecordDraft[];
 
@@ -42,10 +50,13 @@ export class RecordRepository {
   static async open(storage: UserStorage, clock: Clock): Promise<RecordRepository> {
     const checkpoint = await readCheckpoint(storage.records);
     const repository = new RecordRepository(storage, clock, checkpoint ?? INITIAL_CHECKPOINT);
-    await repository.outbox.loadEntries();
-    await repository.loadRecordTypes(
-      RECORD_TYPES.filter((type) => !RECORD_TYPE_DEFINITIONS[type].isLoadedLazily),
-    );
+    const { outbox, partitions } = repository;
+    const eagerTypes = RECORD_TYPES.filter((type) => !RECORD_TYPE_DEFINITIONS[type].isLoadedLazily);
+    await partitions.loadPartitions(await partitions.listPartitionIds(eagerTypes));
+    await outbox.loadEntries(async (partitionId) => {
+      await partitions.loadPartitions([partitionId]);
+      return [...partitions.getPartition(partitionId).keys()];
+    });
     // Without a checkpoint nothing shows which stored records the server has.
     if (!checkpoint) await repository.resetSync();
     return repository;
@@ -63,10 +74,12 @@ export class RecordRepository {
   }
 
   /** The collection of a lazily loaded type is incomplete until this resolves. */
-  loadRecordTypes(types: readonly RecordType[]): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      await this.partitions.loadPartitions(await this.partitions.listPartitionIds(types));
-    });
+  async loadRecordTypes(types: readonly RecordType[]): Promise<void> {
+    const partitionIds = await this.lock.runExclusive(() => this.partitions.listPartitionIds(types));
+    for (let start = 0; start < partitionIds.length; start += LOAD_BATCH_SIZE) {
+      const batch = partitionIds.slice(start, start + LOAD_BATCH_SIZE);
+      await this.lock.runExclusive(() => this.partitions.loadPartitions(batch));
+    }
   }
 
   /** `buildDrafts` runs under the lock, so it sees the result of every earlier save. */
@@ -81,9 +94,17 @@ export class RecordRepository {
     });
   }
 
-  /** Adds records that keep their own `updatedAt`, and queues those that win. */
-  mergeRecords(records: readonly AppRecord[]): Promise<void> {
-    return this.lock.runExclusive(async () => this.queueAndWrite(await this.selectWinners(records)));
+  /** Adds records that keep their own `updatedAt`. Resolves to the number that it stored and queued. */
+  async mergeRecords(
+    records: readonly AppRecord[],
+    shouldAccept: ConflictRule = shouldAcceptImportedRecord,
+  ): Promise<number> {
+    await this.loadRecordTypes(RECORD_TYPES);
+    return this.lock.runExclusive(async () => {
+      const acceptedRecords = await this.selectAcceptedRecords(records, shouldAccept);
+      await this.queueAndWrite(acceptedRecords);
+      return acceptedRecords.length;
+    });
   }
 
   /** Stores records as the server holds them, in one transaction with the checkpoint. */
@@ -92,7 +113,10 @@ export class RecordRepository {
     checkpointUpdate: Partial<SyncCheckpoint> = {},
   ): Promise<void> {
     return this.lock.runExclusive(async () =>
-      this.writeWithCheckpoint(await this.selectWinners(records), checkpointUpdate),
+      this.writeWithCheckpoint(
+        await this.selectAcceptedRecords(records, shouldAcceptServerRecord),
+        checkpointUpdate,
+      ),
     );
   }
 
@@ -127,24 +151,22 @@ export class RecordRepository {
   }
 
   /** Queues every record before it clears the cursor, so a kill in between only repeats the reset. */
-  resetSync(): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      const partitionIds = await this.partitions.listPartitionIds(RECORD_TYPES);
-      await this.partitions.loadPartitions(partitionIds);
-      const records = partitionIds.flatMap((partitionId) => [
-        ...this.partitions.getPartition(partitionId).values(),
-      ]);
-      await this.outbox.addEntries(records.map(getOutboxEntry));
+  async resetSync(): Promise<void> {
+    await this.loadRecordTypes(RECORD_TYPES);
+    await this.lock.runExclusive(async () => {
+      await this.outbox.addEntries((await this.partitions.loadAllRecords()).map(getOutboxEntry));
       await this.writeWithCheckpoint([], { cursor: null });
     });
   }
 
-  /** An incoming record wins a tie, because the server has already kept that version. */
-  private async selectWinners(records: readonly AppRecord[]): Promise<AppRecord[]> {
+  private async selectAcceptedRecords(
+    records: readonly AppRecord[],
+    shouldAccept: ConflictRule,
+  ): Promise<AppRecord[]> {
     await this.partitions.loadPartitions(records.map(getPartitionId));
-    return records.filter((record) => {
+    return selectLatestVersions(records).filter((record) => {
       const storedRecord = this.partitions.findStoredVersion(record);
-      return !storedRecord || (record.updatedAt >= storedRecord.updatedAt && !dequal(record, storedRecord));
+      return !storedRecord || shouldAccept(record, storedRecord);
     });
   }
 

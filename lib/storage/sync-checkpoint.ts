@@ -1,5 +1,5 @@
 /** How far this phone has pulled. It is stored with the records, so both commit together. */
-import { RECORD_TYPES } from '@/lib/records/registry';
+import { RECORD_SCHEMA_HASH } from '@/lib/records/registry';
 
 import type { EncryptedStorage } from './encrypted-storage';
 
@@ -10,20 +10,20 @@ export interface SyncCheckpoint {
   hasCompletedFirstPull: boolean;
   /** The server's time minus the phone's. */
   serverClockOffsetMs: number;
-  /** The types known when `cursor` was reached. Records of other types were skipped. */
-  recordTypes: readonly string[];
+  /** Of the release that reached `cursor`, which skipped the records that it did not support. */
+  recordSchemaHash: number;
 }
 
 export const INITIAL_CHECKPOINT: SyncCheckpoint = {
   cursor: null,
   hasCompletedFirstPull: false,
   serverClockOffsetMs: 0,
-  recordTypes: RECORD_TYPES,
+  recordSchemaHash: RECORD_SCHEMA_HASH,
 };
 
-/** A release that adds a record type starts without a cursor, to pull what earlier releases skipped. */
+/** A release that supports more records starts without a cursor, to pull what earlier releases skipped. */
 export async function readCheckpoint(storage: EncryptedStorage): Promise<SyncCheckpoint | undefined> {
   const checkpoint = await storage.readValue<SyncCheckpoint>(CHECKPOINT_NAME);
-  if (!checkpoint || RECORD_TYPES.every((type) => checkpoint.recordTypes.includes(type))) return checkpoint;
-  return { ...checkpoint, cursor: null, recordTypes: RECORD_TYPES };
+  if (!checkpoint || checkpoint.recordSchemaHash === RECORD_SCHEMA_HASH) return checkpoint;
+  return { ...checkpoint, cursor: null, recordSchemaHash: RECORD_SCHEMA_HASH };
 }

@@ -37,6 +37,8 @@ export function subscribeToLiveUpdates({
       reconnectTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount));
     };
     closeSocket = () => {
+      socket.onopen = null;
+      socket.onmessage = null;
       socket.onclose = null;
       socket.close();
     };

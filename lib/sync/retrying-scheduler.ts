@@ -40,7 +40,7 @@ export function createRetryingScheduler(runTask: () => Promise<void>): RetryingS
       failureCount = 0;
     } catch (error) {
       failureCount += 1;
-      nextDelayMs = getRetryDelayMs(error);
+      nextDelayMs ??= getRetryDelayMs(error);
     }
     isRunning = false;
     if (nextDelayMs !== null) requestRun(nextDelayMs);

@@ -2,15 +2,19 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type ApiError, hasErrorCode } from '@/lib/api/api-error';
+import { hasErrorCode } from '@/lib/api/api-error';
 import type { MemberApi } from '@/lib/api/member-api';
+import type { WireRecord } from '@/lib/api/types';
+import { listLockedRecords } from '@/lib/records/locked-records';
 import type { RecordCodec } from '@/lib/records/record-codec';
-import { isKnownRecordType } from '@/lib/records/registry';
+import { isSupportedRecord, RECORD_TYPES } from '@/lib/records/registry';
 import type { AppRecord } from '@/lib/records/types';
 import type { Clock } from '@/lib/services/device';
 import type { RecordRepository } from '@/lib/storage/record-repository';
+import type { SyncCheckpoint } from '@/lib/storage/sync-checkpoint';
 
-export const MAX_PUSH_RECORD_COUNT = 500;
+import { createOutboxPusher } from './outbox-pusher';
+import { enforceRetryAfter } from './retry-after';
 
 export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'signInExpired' | 'error';
 
@@ -18,7 +22,7 @@ export interface SyncState {
   status: SyncStatus;
   /** From 0 to 1, through the account's history. */
   pullProgress: number;
-  /** Refused with a 422. Each stays in the outbox, and is sent again after an edit or a restart. */
+  /** Invalid or over a limit. Each stays in the outbox, and is sent again after an edit or a restart. */
   rejectedRecords: readonly AppRecord[];
 }
 
@@ -26,6 +30,10 @@ export interface SyncClient {
   state: StoreApi<SyncState>;
   /** Runs one push and pull after any run in progress. Rejects with the error that stopped it. */
   syncRecords(): Promise<void>;
+  /** Decodes every locked record again, with the keys that the keyring has now. */
+  decryptLockedRecords(): Promise<void>;
+  /** Refuses every later request, also of a run in progress. */
+  stop(): void;
 }
 
 interface SyncDependencies {
@@ -40,59 +48,63 @@ function getFailureStatus(error: unknown): SyncStatus {
   return hasErrorCode(error, 'network_unreachable', 'request_timeout') ? 'offline' : 'error';
 }
 
-/** A field error's `loc` is `['body', 'records', <index>, …]`. */
-function findInvalidRecords(error: ApiError, batch: readonly AppRecord[]): AppRecord[] {
-  const invalidIndexes = new Set(error.fieldErrors.map(({ loc }) => loc[2]));
-  return batch.filter((_, index) => invalidIndexes.has(index));
-}
-
 export function createSyncClient({ api, clock, codec, repository }: SyncDependencies): SyncClient {
   const state = createStore<SyncState>(() => ({ status: 'idle', pullProgress: 0, rejectedRecords: [] }));
   const runLock = new Mutex();
-  // Records are immutable, so an edited record is a new object and is no longer in this set.
-  const rejectedVersions = new WeakSet<AppRecord>();
+  /** Keeps an unlock from missing a page that is decoded but not stored yet. */
+  const decodeLock = new Mutex();
+  const pushRecords = enforceRetryAfter(clock, api.pushRecords);
+  const pullRecords = enforceRetryAfter(clock, api.pullRecords);
+  let isStopped = false;
 
-  async function pushBatch(batch: readonly AppRecord[]): Promise<void> {
-    try {
-      await api.pushRecords(await Promise.all(batch.map(codec.encodeRecord)));
-      await repository.acknowledgeRecords(batch);
-    } catch (error) {
-      const invalidRecords = hasErrorCode(error, 'invalid_request') ? findInvalidRecords(error, batch) : [];
-      if (invalidRecords.length === 0) throw error;
-      for (const record of invalidRecords) rejectedVersions.add(record);
-    }
+  function throwIfStopped(): void {
+    if (isStopped) throw new Error('The sync client is stopped');
   }
 
-  async function pushChanges(): Promise<void> {
-    const isRejected = (record: AppRecord): boolean => rejectedVersions.has(record);
-    while (true) {
-      const batch = await repository.readPendingRecords(MAX_PUSH_RECORD_COUNT, isRejected);
-      if (batch.length === 0) break;
-      await pushBatch(batch);
-    }
-    state.setState({ rejectedRecords: (await repository.readPendingRecords(Infinity)).filter(isRejected) });
+  const pusher = createOutboxPusher(repository, async (batch) => {
+    const wireRecords = await Promise.all(batch.map(codec.encodeRecord));
+    throwIfStopped();
+    await pushRecords(wireRecords);
+  });
+
+  async function applyWireRecords(records: WireRecord[], update?: Partial<SyncCheckpoint>): Promise<void> {
+    await repository.applyServerRecords(await Promise.all(records.map(codec.decodeRecord)), update);
   }
 
   async function pullChanges(): Promise<void> {
     while (true) {
+      throwIfStopped();
       const checkpoint = repository.getCheckpoint();
-      const page = await api.pullRecords(checkpoint.cursor);
-      const serverClockOffsetMs = Date.parse(page.serverTime) - clock.getTime().getTime();
-      const knownRecords = page.records.filter(({ type }) => isKnownRecordType(type));
-      await repository.applyServerRecords(await Promise.all(knownRecords.map(codec.decodeRecord)), {
+      const page = await pullRecords(checkpoint.cursor);
+      const update = {
         cursor: page.cursor,
         hasCompletedFirstPull: checkpoint.hasCompletedFirstPull || !page.hasMore,
-        serverClockOffsetMs,
-      });
+        serverClockOffsetMs: Date.parse(page.serverTime) - clock.getTime().getTime(),
+      };
+      await decodeLock.runExclusive(() => applyWireRecords(page.records.filter(isSupportedRecord), update));
       state.setState({ pullProgress: page.progress });
       if (!page.hasMore) return;
     }
   }
 
-  async function exchangeChanges(): Promise<void> {
-    await pushChanges();
+  /** Pulls after a failed push too, then rejects with the push's error. */
+  async function pushAndPull(): Promise<void> {
     try {
+      state.setState({ rejectedRecords: await pusher.pushOutbox() });
+    } catch (pushError) {
       await pullChanges();
+      // The server is reachable, so a push with no response may have been too large for the connection.
+      if (getFailureStatus(pushError) === 'offline') pusher.halveBatchSize();
+      throw pushError;
+    }
+    await pullChanges();
+  }
+
+  async function exchangeChanges(): Promise<void> {
+    try {
+      // Only a cursor's epoch reveals that a restore has undone a push, so a cursor comes first.
+      if (repository.getCheckpoint().cursor === null) await pullChanges();
+      await pushAndPull();
     } catch (error) {
       if (!hasErrorCode(error, 'sync_epoch_changed')) throw error;
       await repository.resetSync();
@@ -114,5 +126,14 @@ export function createSyncClient({ api, clock, codec, repository }: SyncDependen
           throw error;
         }
       }),
+    decryptLockedRecords: () =>
+      decodeLock.runExclusive(async () => {
+        await repository.loadRecordTypes(RECORD_TYPES);
+        const lockedRecords = listLockedRecords(repository.collections.getState());
+        await applyWireRecords(await Promise.all(lockedRecords.map(codec.encodeRecord)));
+      }),
+    stop() {
+      isStopped = true;
+    },
   };
 }

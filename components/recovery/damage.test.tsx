@@ -1,0 +1,179 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildDayPlan, buildMoodEntry, buildTask, NOW } from '@/test/builders';
+import { FakeServer, SIGN_IN_CODE } from '@/test/fakes/fake-server';
+import { renderApp, renderPhone, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getRecoveryKey, saveUnsentRecords, truncateStoredValue } from '@/test/sync-helpers';
+import { createMemberPhone, createPhone } from '@/test/test-phone';
+
+const TASK = buildTask({ title: 'Reply to school' });
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function openTasks(user) {
+  await user.press(screen.getByRole('tab', { name: 'Tasks' }));
+}
+
+describe('an unreadable value', () => {
+  async function renderDamagedPhone() {
+    const phone = await createMemberPhone({ records: [TASK] });
+    truncateStoredValue(phone.services.recordStorage, 'records/task');
+    return renderPhone(phone);
+  }
+
+  it('says when a retry has not helped', async () => {
+    const { user } = await renderDamagedPhone();
+
+    await user.press(getButton('Try again'));
+
+    expect(screen.getByRole('heading', { name: 'We couldn’t open your entries' })).toBeOnTheScreen();
+    expect(screen.getByText('That didn’t work yet')).toBeOnTheScreen();
+  });
+
+  it('is restored from the server', async () => {
+    const { user } = await renderDamagedPhone();
+
+    await user.press(getButton('Restore from my account'));
+    await openTasks(user);
+
+    expect(screen.getByText(TASK.title)).toBeOnTheScreen();
+  });
+
+  it('is left untouched and unseen by a switch to another account', async () => {
+    const { phone, user } = await renderDamagedPhone();
+    const storedEntries = [...phone.getStoredValues()];
+
+    await user.press(getButton('Use another account'));
+    phone.server = new FakeServer(phone.server.clock, { email: 'alex@example.com' });
+    await runAndSettle(() => phone.signIn());
+    await openTasks(user);
+
+    expect(screen.queryByText(TASK.title)).not.toBeOnTheScreen();
+    expect([...phone.getStoredValues()]).toEqual(expect.arrayContaining(storedEntries));
+  });
+});
+
+describe('a missing key', () => {
+  it('is asked for, and opens the stored data', async () => {
+    const phone = await createMemberPhone();
+    const recoveryKey = getRecoveryKey(phone);
+    await saveUnsentRecords(phone, [TASK]);
+    phone.services.secretStorage.values.delete(`keys.${phone.member.userId}`);
+    const { user } = await renderPhone(phone);
+
+    await user.paste(screen.getByLabelText('Recovery key'), recoveryKey);
+    await user.press(getButton('Unlock'));
+    await openTasks(user);
+
+    expect(screen.getByText(TASK.title)).toBeOnTheScreen();
+  });
+
+  it('with missing tokens says that the entries are still here', async () => {
+    const phone = await createMemberPhone({ records: [TASK] });
+    phone.services.secretStorage.values.clear();
+
+    await renderPhone(phone);
+
+    expect(screen.getByText('Your entries are still on this phone')).toBeOnTheScreen();
+  });
+});
+
+describe('a full disk', () => {
+  it('says that a save failed and keeps what was typed', async () => {
+    const { phone, user } = await renderApp({ route: '/mood/log' });
+    await user.press(screen.getByRole('radio', { name: 'Good' }));
+    await user.paste(screen.getByLabelText('Note'), 'Coffee on the balcony');
+    phone.services.recordStorage.isFull = true;
+
+    await user.press(getButton('Save'));
+
+    expect(screen.getByText(/We couldn’t save that/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Coffee on the balcony')).toBeOnTheScreen();
+  });
+
+  it('at sign-in asks for space, and continues after a retry', async () => {
+    const { phone, user } = await renderPhone(createPhone());
+    phone.services.settingsStorage.isFull = true;
+    await runAndSettle(() => phone.signIn());
+    expect(screen.getByRole('heading', { name: 'Your phone needs a little room' })).toBeOnTheScreen();
+
+    phone.services.settingsStorage.isFull = false;
+    await user.press(getButton('Try again'));
+
+    expect(screen.getByText('Want a gentle nudge?')).toBeOnTheScreen();
+  });
+});
+
+describe('an expired sign-in', () => {
+  async function signInAgain(user) {
+    await user.press(getButton('Sign in'));
+    await user.press(getButton('Send my code'));
+    fireEvent.changeText(screen.getByLabelText('Six-digit code'), SIGN_IN_CODE);
+    await waitForDuration();
+  }
+
+  async function renderPreviousAccountChoice() {
+    const phone = await createMemberPhone({ records: [TASK] });
+    phone.server = new FakeServer(phone.server.clock);
+    const app = await renderPhone(phone);
+    await signInAgain(app.user);
+    await app.user.press(getButton('Go to Today'));
+    await app.user.press(getButton('Choose what to do'));
+    return app;
+  }
+
+  it('is renewed from Today, and the unsent change is sent', async () => {
+    const phone = await createMemberPhone();
+    await saveUnsentRecords(phone, [TASK]);
+    phone.server.revokeTokens();
+    const { server, user } = await renderPhone(phone);
+
+    await signInAgain(user);
+
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.queryByText('Please sign in again')).not.toBeOnTheScreen();
+    expect(server.listRecords('task')).toMatchObject([TASK]);
+  });
+
+  it('of an account that the server has lost offers to add its entries to the new one', async () => {
+    const { server, user } = await renderPreviousAccountChoice();
+
+    await user.press(getButton('Add them'));
+    await waitForDuration();
+
+    expect(server.listRecords('task')).toMatchObject([TASK]);
+    expect(screen.queryByText('Earlier entries are on this phone')).not.toBeOnTheScreen();
+  });
+
+  it('of an account that the server has lost asks before erasing its entries', async () => {
+    const { phone, user } = await renderPreviousAccountChoice();
+    const hasStoredTask = () =>
+      [...phone.getStoredValues().keys()].some((key) => key.includes('records/task'));
+
+    await user.press(getButton('Erase them'));
+    expect(hasStoredTask()).toBe(true);
+    await user.press(getButton('Yes, erase them'));
+    expect(hasStoredTask()).toBe(false);
+  });
+});
+
+it('shows Today and the mood history with values that only a newer release knows', async () => {
+  const entry = buildMoodEntry({
+    note: 'Coffee on the balcony',
+    tags: ['weather'],
+    tagLevels: { weather: 'good' },
+  });
+  const phone = await createMemberPhone({ records: [entry] });
+  const updatedAt = new Date(NOW).toISOString();
+  phone.server.storeRecords([
+    buildDayPlan({ mode: 'travel', updatedAt }),
+    { type: 'badge', id: 'newer_badge', deleted: false, unlockedAt: updatedAt, updatedAt },
+    { type: 'preference', id: 'theme', deleted: false, value: 'newer-theme', updatedAt },
+  ]);
+  const { user } = await renderPhone(phone);
+
+  await user.press(getButton('History'));
+
+  expect(screen.getByText(/Coffee on the balcony/)).toBeOnTheScreen();
+  expect(screen.queryByText(/undefined/)).not.toBeOnTheScreen();
+});

@@ -1,0 +1,206 @@
+import { listDatesEndingOn } from '@/lib/app-date';
+import { sumBy } from '@/lib/arrays';
+import { importUserKey } from '@/lib/keys/keyring';
+import { listRecords } from '@/lib/records/collection';
+import {
+  buildHabit,
+  buildHabitCheck,
+  buildJournalSession,
+  buildMoodEntry,
+  buildTask,
+  TODAY,
+} from '@/test/builders';
+import { CappedStorage } from '@/test/fakes/capped-storage';
+import { MemoryStorage } from '@/test/fakes/memory-storage';
+import { nodeCipher } from '@/test/fakes/node-cipher';
+
+import { createUserStorage } from './encrypted-storage';
+import { RecordRepository } from './record-repository';
+
+const EARLIER = '2027-01-14T08:00:00.000Z';
+const LATER = '2027-01-14T09:00:00.000Z';
+
+async function createRepository() {
+  const services = { recordStorage: new MemoryStorage(), settingsStorage: new CappedStorage() };
+  const storage = createUserStorage(
+    services,
+    'user',
+    await importUserKey(nodeCipher, await nodeCipher.generateKey()),
+  );
+  const openRepository = () => RecordRepository.open(storage, { getTime: () => new Date(EARLIER) });
+  return { ...services, openRepository, repository: await openRepository() };
+}
+
+function listStoredRecords(repository, type) {
+  return listRecords(repository.collections.getState()[type]);
+}
+
+function buildHabitChecks(habitCount, dayCount) {
+  const habits = Array.from({ length: habitCount }, () => buildHabit());
+  return listDatesEndingOn(TODAY, dayCount).flatMap((date) =>
+    habits.map((habit) => buildHabitCheck(habit, date, { updatedAt: EARLIER })),
+  );
+}
+
+describe('saveRecords', () => {
+  it('publishes nothing when the write fails, and drops the queued id', async () => {
+    const { repository, recordStorage } = await createRepository();
+    recordStorage.isFull = true;
+
+    await expect(repository.saveRecords(() => [buildTask()])).rejects.toThrow('Cannot write');
+    await repository.readPendingRecords(1);
+
+    expect(listStoredRecords(repository, 'task')).toEqual([]);
+    expect(repository.pendingChangeCount.getState()).toBe(0);
+  });
+
+  it('stores no record that it could not queue', async () => {
+    const { repository, settingsStorage, openRepository } = await createRepository();
+    settingsStorage.isFull = true;
+
+    await expect(repository.saveRecords(() => [buildTask()])).rejects.toThrow('Cannot write');
+
+    expect(listStoredRecords(await openRepository(), 'task')).toEqual([]);
+  });
+
+  it('erases the text of a deleted record', async () => {
+    const { repository } = await createRepository();
+
+    await repository.saveRecords(() => [
+      buildTask({ deleted: true }),
+      { ...buildMoodEntry(), deleted: true },
+    ]);
+
+    expect(await repository.readPendingRecords(2)).toMatchObject([{ title: '' }, { content: null }]);
+  });
+
+  it('does not wait for five years of journal to load', async () => {
+    const { repository: firstRepository, openRepository } = await createRepository();
+    await firstRepository.applyServerRecords(
+      listDatesEndingOn(TODAY, 5 * 365).map((date) => buildJournalSession({ date, updatedAt: EARLIER })),
+    );
+    const repository = await openRepository();
+    const firstPublication = new Promise((resolve) => repository.collections.subscribe(resolve));
+    const load = repository.loadRecordTypes(['journalSession']);
+    await firstPublication;
+    const buildDrafts = jest.fn(() => [buildTask()]);
+
+    await Promise.all([repository.saveRecords(buildDrafts), load]);
+
+    const [{ journalSession: loadedMonths }] = buildDrafts.mock.lastCall;
+    expect(loadedMonths.size).toBeLessThanOrEqual(12);
+  });
+});
+
+describe('applyServerRecords', () => {
+  it.each([
+    ['replaces an earlier version', EARLIER, LATER, 'Server'],
+    ['wins a tie', LATER, LATER, 'Server'],
+    ['keeps a later local version', LATER, EARLIER, 'Local'],
+  ])('%s', async (_, localTime, serverTime, expectedTitle) => {
+    const { repository } = await createRepository();
+    const task = buildTask();
+    await repository.mergeRecords([{ ...task, title: 'Local', updatedAt: localTime }]);
+
+    await repository.applyServerRecords([{ ...task, title: 'Server', updatedAt: serverTime }]);
+
+    expect(listStoredRecords(repository, 'task')).toMatchObject([{ title: expectedTitle }]);
+  });
+
+  it('keeps the later version of a record that is in a page twice', async () => {
+    const { repository } = await createRepository();
+    const task = buildTask();
+
+    await repository.applyServerRecords([
+      { ...task, updatedAt: LATER },
+      { ...task, updatedAt: EARLIER },
+    ]);
+
+    expect(listStoredRecords(repository, 'task')).toMatchObject([{ updatedAt: LATER }]);
+  });
+
+  it.each([
+    ['later', EARLIER, LATER],
+    ['earlier', LATER, EARLIER],
+  ])('keeps one record when the %s version is in another month', async (_, storedTime, pulledTime) => {
+    const { repository, openRepository } = await createRepository();
+    const task = buildTask();
+    await repository.applyServerRecords([{ ...task, updatedAt: storedTime }]);
+
+    await repository.applyServerRecords([
+      { ...task, createdAt: '2026-11-02T08:00:00.000Z', updatedAt: pulledTime },
+    ]);
+
+    expect(listStoredRecords(await openRepository(), 'task')).toMatchObject([{ updatedAt: LATER }]);
+  });
+});
+
+describe('mergeRecords', () => {
+  const lockedFields = { content: null, ciphertext: 'v1.0123456789abcdef.AAAA' };
+
+  it('adds nothing on a tie', async () => {
+    const { repository } = await createRepository();
+    const entry = { ...buildMoodEntry(), updatedAt: EARLIER };
+    await repository.applyServerRecords([{ ...entry, keyId: '0123456789abcdef' }]);
+
+    expect(await repository.mergeRecords([entry])).toBe(0);
+    expect(repository.pendingChangeCount.getState()).toBe(0);
+  });
+
+  it.each([
+    ['a locked record with a readable one', lockedFields, {}],
+    ['a readable record with a locked one', {}, lockedFields],
+  ])('does not replace %s', async (_, storedFields, importedFields) => {
+    const { repository } = await createRepository();
+    const storedEntry = { ...buildMoodEntry(), ...storedFields, updatedAt: EARLIER };
+    await repository.applyServerRecords([storedEntry]);
+
+    await repository.mergeRecords([{ ...buildMoodEntry(), ...importedFields, updatedAt: LATER }]);
+
+    expect(listStoredRecords(repository, 'moodEntry')).toEqual([storedEntry]);
+  });
+});
+
+describe('a large outbox', () => {
+  it('holds ten years of 30 daily habits within AsyncStorage’s caps, across a restart', async () => {
+    const { repository, openRepository } = await createRepository();
+    const checks = buildHabitChecks(30, 3650);
+    await repository.applyServerRecords(checks);
+
+    await repository.resetSync();
+
+    expect((await openRepository()).pendingChangeCount.getState()).toBe(checks.length);
+  });
+
+  it('is sent by visiting each record once and rewriting fewer ids than it holds', async () => {
+    const { repository, settingsStorage } = await createRepository();
+    const checks = buildHabitChecks(10, 3650);
+    await repository.mergeRecords(checks);
+    const write = jest.spyOn(settingsStorage, 'multiSet');
+    let visitCount = 0;
+    const countVisit = () => void (visitCount += 1);
+
+    while (repository.pendingChangeCount.getState() > 0) {
+      await repository.acknowledgeRecords(await repository.readPendingRecords(500, countVisit));
+    }
+
+    const writtenBytes = sumBy(write.mock.calls.flat(2), ([, value]) => value.length);
+    expect(visitCount).toBe(checks.length);
+    expect(writtenBytes).toBeLessThan(sumBy(checks, ({ id }) => id.length));
+  });
+});
+
+it('pulls from the start after a release that supports other records', async () => {
+  const { repository, openRepository } = await createRepository();
+
+  await repository.applyServerRecords([], {
+    cursor: 'cursor',
+    hasCompletedFirstPull: true,
+    recordSchemaHash: 1,
+  });
+
+  expect((await openRepository()).getCheckpoint()).toMatchObject({
+    cursor: null,
+    hasCompletedFirstPull: true,
+  });
+});
