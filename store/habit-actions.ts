@@ -11,6 +11,7 @@ import type { Account } from './account';
 import type { LocalSetting } from './local-settings-store';
 
 const EMPTY_DRAFT = {};
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The fields that the user has changed in the form and not saved yet. */
 export function getHabitDraftSetting(habitId = 'new'): LocalSetting<Partial<HabitInput>> {
@@ -30,7 +31,10 @@ export function saveHabit(
   });
 }
 
-/** Skips an input whose name and icon a habit already has, so a double tap adds each habit once. */
+/**
+ * Does nothing just after a habit was created. The first tap of a double tap shifts the list, so the
+ * second can land on a different starter.
+ */
 export function addStarterHabits(
   { saveRecords, services }: Account,
   inputs: Partial<HabitInput>[],
@@ -38,12 +42,12 @@ export function addStarterHabits(
   const nowMs = services.clock.getTime().getTime();
   services.haptics.playSelection();
   return saveRecords((collections) => {
-    const habits = listHabits(collections.habit);
-    const newInputs = inputs.filter(
-      ({ name, icon }) => !habits.some((habit) => habit.name === name && habit.icon === icon),
+    const isDoubleTap = listHabits(collections.habit).some(
+      ({ createdAt }) => Math.abs(nowMs - Date.parse(createdAt)) < DOUBLE_TAP_INTERVAL_MS,
     );
+    if (isDoubleTap) return [];
     // Habits are listed by `createdAt`, so 1 ms between them keeps the order of `inputs`.
-    return newInputs.map((input, index) =>
+    return inputs.map((input, index) =>
       buildNewHabit(services.idGenerator.generateUuid(), input, new Date(nowMs + index)),
     );
   });

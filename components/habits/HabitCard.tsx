@@ -28,10 +28,10 @@ function getStatusNote(habit: Habit, status: HabitDayStatus, { isStreakReset }: 
   return isStreakReset ? HABIT_STRINGS.notes.streakReset : null;
 }
 
-function formatSummary(streak: HabitStreak, checkTime: string | null): string {
-  if (streak.totalCheckCount === 0) return HABIT_STRINGS.notes.noChecks;
-  const streakText = HABIT_STRINGS.formatStreak(streak.currentStreak, streak.bestStreak);
-  return checkTime ? `${streakText} · ${HABIT_STRINGS.formatCheckTime(checkTime)}` : streakText;
+function formatSummary({ currentStreak, bestStreak }: HabitStreak): string {
+  return bestStreak === 0
+    ? HABIT_STRINGS.notes.noChecks
+    : HABIT_STRINGS.formatStreak(currentStreak, bestStreak);
 }
 
 interface HabitCardProps {
@@ -47,19 +47,29 @@ export const HabitCard = memo(function HabitCard({ habit, recentDays }: HabitCar
 
   const isDue = isDueStatus(status);
   const note = getStatusNote(habit, status, streak);
-  const summary = formatSummary(streak, checkedAt && formatTime(checkedAt));
+  const summary = formatSummary(streak);
+  const checkTime = checkedAt && HABIT_STRINGS.formatCheckTime(formatTime(checkedAt));
   return (
     <Card style={styles.card}>
       <Touchable
         role={isDue ? 'checkbox' : 'button'}
-        aria-label={[habit.name, note, summary].filter(Boolean).join(', ')}
+        aria-label={[habit.name, note, summary, checkTime].filter(Boolean).join(', ')}
         aria-checked={isDue ? status === 'done' : undefined}
         onPress={isDue ? toggleCheck : () => router.navigate(`/habit/${habit.id}`)}
         style={styles.mainRow}
       >
         <HabitTile icon={habit.icon} size={46} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{habit.name}</AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" style={styles.name}>
+              {habit.name}
+            </AppText>
+            {checkTime ? (
+              <AppText variant="captionStrong" color="success">
+                {checkTime}
+              </AppText>
+            ) : null}
+          </View>
           {note ? (
             <AppText variant="captionStrong" color={isDue ? 'success' : 'onPrimaryContainer'}>
               {note}
@@ -94,5 +104,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  name: { flexShrink: 1 },
   weekRow: { flexDirection: 'row', paddingLeft: 10, paddingRight: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -54,7 +54,9 @@ export function HabitTotals({ habit }: { habit: Habit }): ReactNode {
             {STRINGS.totalHint}
           </AppText>
         </View>
-        <PebbleStack layerCount={0} face={totalCheckCount > 0 ? 'great' : 'good'} width={110} />
+        <View>
+          <PebbleStack layerCount={0} face={totalCheckCount > 0 ? 'great' : 'good'} width={110} />
+        </View>
       </FeatureCard>
       <View style={styles.streakRow}>
         <StreakCard

@@ -40,10 +40,13 @@ export function MedicineForm(): ReactNode {
   const goBack = useGoBack();
   const [doseTimes, setDoseTimes] = useState<DoseTimes>({ morning: DEFAULT_DOSE_TIMES.morning });
   const [showsNameInReminder, setShowsNameInReminder] = useState(false);
+  // Stays true after a save, so the button is inert while the form slides away.
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const inputs = listMedicineInputs(doseTimes, showsNameInReminder);
 
   async function submitForm(): Promise<void> {
-    if (!(await addStarterHabits(member, inputs))) return;
+    setIsSubmitted(true);
+    if (!(await addStarterHabits(member, inputs))) return setIsSubmitted(false);
     void member.services.notifier.requestPermission();
     goBack();
   }
@@ -53,7 +56,7 @@ export function MedicineForm(): ReactNode {
       {inputs.length === 0 && <FieldError message={STRINGS.doseRequired} />}
       <Button
         label={STRINGS.formatSubmit(inputs.length)}
-        disabled={inputs.length === 0}
+        disabled={inputs.length === 0 || isSubmitted}
         onPress={submitForm}
       />
     </>

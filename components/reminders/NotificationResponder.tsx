@@ -5,6 +5,12 @@ import { type ReactNode, useEffect } from 'react';
 import { useMember } from '@/components/hooks/use-member';
 import { runNotificationAction } from '@/store/reminder-actions';
 
+/** Returns to the tabs first. Navigating to a tab from above them would mount a second tab navigator. */
+function openRoute(route: string): void {
+  if (router.canDismiss()) router.dismissTo('/');
+  router.navigate(route);
+}
+
 export function NotificationResponder(): ReactNode {
   const member = useMember();
   useEffect(
@@ -13,7 +19,7 @@ export function NotificationResponder(): ReactNode {
         // The response can arrive before the resume event, and the screen must open on the current day.
         member.device.refreshTime();
         void runNotificationAction(member, response);
-        if (response.action !== 'snooze') router.navigate(response.notification.route);
+        if (response.action !== 'snooze') openRoute(response.notification.route);
       }),
     [member],
   );

@@ -15,7 +15,7 @@ export const HABIT_STRINGS = {
     message: 'Pick something that feels easy. You can change it any time.',
   },
   formatStreak: (currentStreak: number, bestStreak: number) =>
-    `${currentStreak}-day streak · best ${bestStreak}`,
+    `${currentStreak}-day streak · best\u00A0${bestStreak}`,
   formatCheckTime: (time: string) => `at ${time}`,
   notes: {
     noChecks: 'Ready when you are',
@@ -54,7 +54,7 @@ export const HABIT_STRINGS = {
     namePlaceholder: 'Something small, like “Stretch”',
     nameRequired: 'Give your habit a name.',
     formatNameTooLong: (length: number, maxLength: number) =>
-      `Names can have up to ${maxLength} characters. This one has ${length}.`,
+      `Use up to ${maxLength} characters. This one has ${length}.`,
     icon: 'Icon',
     weekdays: 'Days',
     everyDay: 'Every day',
