@@ -3,6 +3,7 @@
 // The transform makes the body the containing block of sheets, which are position: fixed.
 const PREVIEW_CSS = `
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   @media (min-width: 520px) {
     html { display: flex; align-items: center; justify-content: center; background: #DCE5F1; }
     body {

@@ -8,6 +8,7 @@ const FILE_TEXT = readFileSync('test/fixtures/export-v1.json', 'utf8');
 it.each([
   ['a byte order mark', `\uFEFF${FILE_TEXT}`],
   ['Windows line endings', FILE_TEXT.replaceAll('\n', '\r\n')],
+  ['timestamps in another offset', FILE_TEXT.replaceAll('T21:10:00.000Z', ' 22:40:00+01:30')],
   ['indentation', JSON.stringify(JSON.parse(FILE_TEXT), null, 2)],
 ])('reads a file that was saved again with %s', (_change, text) => {
   expect(parseExportFile(Buffer.from(text)).records).toEqual(JSON.parse(FILE_TEXT).records);

@@ -11,8 +11,13 @@ const FORMAT_NAME = 'pebblestep-export';
 const FORMAT_VERSION = 1;
 export const MAX_IMPORT_BYTE_COUNT = 150_000_000;
 
-const HeaderSchema = v.object({ format: v.literal(FORMAT_NAME), version: v.number() });
-const ExportFileSchema = v.object({ exportedAt: TimestampSchema, records: v.array(RecordSchema) });
+const HeaderSchema = v.object({ format: v.literal(FORMAT_NAME) });
+const NewerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) });
+const ExportFileSchema = v.object({
+  version: v.literal(FORMAT_VERSION),
+  exportedAt: TimestampSchema,
+  records: v.array(RecordSchema),
+});
 
 export type ExportFile = v.InferOutput<typeof ExportFileSchema>;
 export type ImportFailureCause =
@@ -73,7 +78,7 @@ function parseJson(text: string): unknown {
 export function parseExportFile(bytes: Uint8Array): ExportFile {
   const json = parseJson(decodeText(bytes));
   if (!v.is(HeaderSchema, json)) throw new ImportFileError('notAnExport');
-  if (json.version > FORMAT_VERSION) throw new ImportFileError('newerVersion');
+  if (v.is(NewerVersionSchema, json)) throw new ImportFileError('newerVersion');
 
   const result = v.safeParse(ExportFileSchema, json, { abortEarly: true });
   if (!result.success) throw new ImportFileError('invalidValue', v.getDotPath(result.issues[0]));

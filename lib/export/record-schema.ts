@@ -12,9 +12,15 @@ import { MAX_SAFETY_PLAN_TEXT_LENGTH } from '@/lib/safety-plan/safety-plan';
 import { MAX_STEP_COUNT, MAX_TASK_TITLE_LENGTH } from '@/lib/tasks/task-input';
 import { countCodePoints, removeInvalidCharacters } from '@/lib/text';
 
-/** `Date` rolls 30 February over into March, so a valid timestamp is one that survives a round trip. */
-function isTimestamp(text: string): boolean {
-  return text >= '1900' && text < '9999' && new Date(text).toJSON() === text;
+const TIMESTAMP_PATTERN = /^(.{10})[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+
+/** `Date` rolls 30 February over into March, so a valid date is one that survives a round trip. */
+function isIsoDate(text: string): boolean {
+  return text >= '1901' && text < '9998' && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
+}
+
+function isTimestampWithOffset(text: string): boolean {
+  return isIsoDate(TIMESTAMP_PATTERN.exec(text)?.[1] ?? '') && !Number.isNaN(Date.parse(text));
 }
 
 function createTextSchema(maxLength: number): v.GenericSchema<string> {
@@ -30,11 +36,13 @@ function createIntegerSchema(min: number, max: number): v.GenericSchema<number> 
 }
 
 const IdSchema = v.pipe(v.string(), v.regex(/^[\w:-]{1,80}$/));
-export const TimestampSchema = v.pipe(v.string(), v.check(isTimestamp));
-const DateSchema = v.pipe(
+/** Normalised to UTC with milliseconds, because the phone compares timestamps as strings. */
+export const TimestampSchema = v.pipe(
   v.string(),
-  v.check((date) => isTimestamp(`${date}T00:00:00.000Z`)),
+  v.check(isTimestampWithOffset),
+  v.transform((text) => new Date(text).toISOString()),
 );
+const DateSchema = v.pipe(v.string(), v.check(isIsoDate));
 const WeekdaysSchema = v.pipe(v.array(createIntegerSchema(0, 6)), v.maxLength(7));
 const COMMON_FIELDS = { id: IdSchema, updatedAt: TimestampSchema, deleted: v.literal(false) };
 
