@@ -7,6 +7,7 @@ import { HelpBar } from '@/components/navigation/HelpBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
+import { Pebble } from '@/components/ui/Pebble';
 import { Screen } from '@/components/ui/Screen';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
@@ -23,7 +24,11 @@ export default function UnderAgeScreen(): ReactNode {
         <Button label={STRINGS.openLearn} icon="book-outline" onPress={() => router.navigate('/learn')} />
       }
     >
-      <IllustratedMessage title={STRINGS.title} message={STRINGS.message} />
+      <IllustratedMessage
+        title={STRINGS.title}
+        message={STRINGS.message}
+        illustration={<Pebble gradient="mood5" face="calm" width={84} />}
+      />
       <HelplineCard
         title={HELP_STRINGS.childHelpline.title}
         unlistedMessage={HELP_STRINGS.childHelpline.unlisted}

@@ -5,15 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HotlineDirectory } from '@/components/help/HotlineDirectory';
 import { useMember } from '@/components/hooks/use-member';
+import { HelpButton } from '@/components/navigation/HelpButton';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { PebbleStack } from '@/components/ui/PebbleStack';
 import { Sheet } from '@/components/ui/Sheet';
 import { createThemedStyles } from '@/components/ui/theme';
 import { APP_LOCK_STRINGS as STRINGS } from '@/constants/strings/app-lock';
-import { COMMON_STRINGS } from '@/constants/strings/common';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { SPACING } from '@/constants/tokens';
 
@@ -29,14 +28,9 @@ export function LockScreen(): ReactNode {
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         contentContainerStyle={styles.content}
       >
-        <Chip
-          label={COMMON_STRINGS.help}
-          accessibilityHint={COMMON_STRINGS.helpHint}
-          icon="help-buoy"
-          tone="support"
-          onPress={() => setIsHelpOpen(true)}
-          style={styles.help}
-        />
+        <View style={styles.help}>
+          <HelpButton onPress={() => setIsHelpOpen(true)} />
+        </View>
         <IllustratedMessage
           title={STRINGS.lockedTitle}
           message={STRINGS.lockedMessage}

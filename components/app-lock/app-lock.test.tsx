@@ -27,16 +27,17 @@ function unlockApp({ user, phone }) {
 }
 
 function switchLockOn() {
-  return runAndSettle(() => fireEvent(screen.getByRole('switch', { name: 'App lock' }), 'valueChange', true));
+  return runAndSettle(() => fireEvent(screen.getByLabelText('App lock'), 'valueChange', true));
 }
 
 describe('the App lock row', () => {
   it('turns the lock on', async () => {
-    await renderApp({ route: '/settings' });
+    const { phone } = await renderApp({ route: '/settings' });
 
     await switchLockOn();
+    await runAndSettle(() => phone.setLifecycleState('background'));
 
-    expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+    expect(screen.getByRole('heading')).toHaveTextContent(LOCKED_HEADING);
   });
 
   it('explains that the phone needs a passcode', async () => {

@@ -21,16 +21,20 @@ export function EmergencyCard({ region }: { region: HotlineRegion | undefined })
       </Card>
     );
   }
+  const lines = listEmergencyLines(region);
+  const hasAlternatives = lines.length > 1 || lines.some(({ note }) => note !== null);
   return (
     <Card tone="support">
-      {listEmergencyLines(region).map(({ id, name, phone, note }, index) => (
+      {lines.map(({ id, name, phone, note }, index) => (
         <View key={id} style={styles.stack}>
           <View style={styles.row}>
             <View style={styles.text}>
               {index === 0 && <AppText variant="bodyStrong">{STRINGS.title}</AppText>}
-              <AppText variant="caption" color="onSurfaceVariant">
-                {name}
-              </AppText>
+              {hasAlternatives && (
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {name}
+                </AppText>
+              )}
             </View>
             {phone !== null && <CallButton phoneNumber={phone} variant="support" />}
           </View>

@@ -74,7 +74,7 @@ export const HELP_STRINGS = {
     unlisted: 'Tell a grown-up you trust, like a parent, teacher or doctor. They can find help near you.',
   },
   crash: {
-    title: 'Something went wrong on our side',
+    title: 'Something went wrong',
     message: 'It’s nothing you did, and everything you saved is safe.',
   },
 } as const;

@@ -19,7 +19,7 @@ export const LEARN_STRINGS = {
   },
   noResults: {
     title: 'No articles match that',
-    message: 'Try one simple word, like “sleep”, “school” or “time”.',
+    message: 'Try one simple word, like “sleep” or “work”.',
   },
   notFound: {
     title: 'We can’t find that article',

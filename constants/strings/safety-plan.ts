@@ -5,7 +5,6 @@ export const SAFETY_PLAN_STRINGS = {
   deskHint: 'Your own words for a hard moment',
   intro: 'Written by you, for a hard moment. Only you can read it.',
   lockedTitle: 'Part of your plan is locked',
-  add: 'Add',
   removed: 'Removed from your plan',
   remove: 'Remove from my plan',
   call: 'Call',

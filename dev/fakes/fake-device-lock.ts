@@ -11,7 +11,7 @@ export class FakeDeviceLock implements DeviceLock {
   }
 
   async authenticateUser(): Promise<boolean> {
-    return this.authenticationResult;
+    return this.isEnrolled && this.authenticationResult;
   }
 
   async setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
