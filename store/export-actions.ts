@@ -8,7 +8,6 @@ import {
   serializeExportFile,
 } from '@/lib/export/export-file';
 import { type ImportPlan, planImport } from '@/lib/export/import-plan';
-import { isLaterVersion } from '@/lib/records/conflict-rules';
 import { RECORD_TYPES } from '@/lib/records/registry';
 
 import type { Account } from './account';
@@ -60,6 +59,6 @@ export async function importRecords(
 ): Promise<void> {
   for (let offset = 0; offset < records.length; offset += IMPORT_BATCH_SIZE) {
     onProgress(offset / records.length);
-    await repository.mergeRecords(records.slice(offset, offset + IMPORT_BATCH_SIZE), isLaterVersion);
+    await repository.mergeRecords(records.slice(offset, offset + IMPORT_BATCH_SIZE));
   }
 }

@@ -16,7 +16,8 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not map aria-label to its native prop.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       hitSlop={SPACING.md}
