@@ -55,3 +55,12 @@ test('a saved chat and its summary reach the server only as ciphertext', async (
   expect(JSON.stringify(records)).not.toContain('giraffes');
   expect(JSON.stringify(records)).not.toContain(summary);
 });
+
+test('the reply does not push the crisis card off a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openChat(page);
+
+  await sendMessage(page, 'I don’t want to be here anymore.');
+
+  await expect(page.getByText('You can talk to someone now')).toBeInViewport({ ratio: 1 });
+});

@@ -35,12 +35,8 @@ export async function restorePendingMessage({ localSettings }: Account): Promise
   });
 }
 
-export async function moveChatDraftToNote({ localSettings }: Account): Promise<void> {
-  const chatDraft = localSettings.getValue(CHAT_DRAFT);
-  await Promise.all([
-    localSettings.setValue(NOTE_DRAFT, joinParagraphs(localSettings.getValue(NOTE_DRAFT), chatDraft.text)),
-    localSettings.setValue(CHAT_DRAFT, { ...chatDraft, text: '' }),
-  ]);
+export function appendToNoteDraft({ localSettings }: Account, text: string): Promise<void> {
+  return localSettings.setValue(NOTE_DRAFT, joinParagraphs(localSettings.getValue(NOTE_DRAFT), text));
 }
 
 /** Appends to the open chat, or starts one. */

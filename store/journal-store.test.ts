@@ -22,12 +22,8 @@ function getDraft(phone) {
   return phone.member.localSettings.getValue(CHAT_DRAFT);
 }
 
-function typeDraft(phone, text) {
-  return phone.member.localSettings.setValue(CHAT_DRAFT, { ...getDraft(phone), text });
-}
-
 async function sendMessage(phone, text = 'Hello') {
-  await typeDraft(phone, text);
+  phone.member.journal.editDraft(text);
   return phone.member.journal.sendDraft();
 }
 
@@ -65,7 +61,7 @@ describe('sending a message', () => {
 
   it('sends once for a double tap', async () => {
     const phone = await createJournalPhone();
-    await typeDraft(phone, 'Hello');
+    phone.member.journal.editDraft('Hello');
 
     await Promise.all([phone.member.journal.sendDraft(), phone.member.journal.sendDraft()]);
 
@@ -130,7 +126,7 @@ describe('sending a message', () => {
     );
     void sendMessage(phone, 'First');
     await advanceTime(0);
-    await typeDraft(phone, 'Second');
+    phone.member.journal.editDraft('Second');
 
     await deliverResponse();
 

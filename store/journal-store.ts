@@ -32,6 +32,8 @@ interface JournalState {
 export interface JournalStore {
   state: StoreApi<JournalState>;
   loadRecords(): Promise<void>;
+  /** Also clears the error of the previous attempt. */
+  editDraft(text: string): void;
   /** Sends the chat draft. Resolves to the reply, or to null if the text is still in the draft. */
   sendDraft(): Promise<string | null>;
   /** Resolves once the chat is saved as ended. Its summary follows. */
@@ -65,6 +67,11 @@ export function createJournalStore(account: Account): JournalStore {
     await account.saveRecords((collections) =>
       listOrphanedMessages(collections).map((message) => ({ ...message, deleted: true })),
     );
+  }
+
+  function editDraft(text: string): void {
+    state.setState({ replyError: null });
+    void localSettings.setValue(CHAT_DRAFT, { ...localSettings.getValue(CHAT_DRAFT), text });
   }
 
   async function requestReply(message: ChatMessage): Promise<string | null> {
@@ -134,5 +141,5 @@ export function createJournalStore(account: Account): JournalStore {
   }
 
   void restorePendingMessage(account);
-  return { state, loadRecords, sendDraft, endChat, summarizeChat };
+  return { state, loadRecords, editDraft, sendDraft, endChat, summarizeChat };
 }

@@ -1,6 +1,6 @@
 /** The "Not medical advice" banner, which reopens the consent statement, beside "End and save". */
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { useMember, usePreferences } from '@/components/hooks/use-member';
@@ -16,6 +16,9 @@ import type { JournalSession } from '@/lib/records/types';
 import { ConsentPoints } from './ConsentPoints';
 import { openJournalEntry } from './journal-navigation';
 
+/** Below this width, the icon would push "End and save" onto a second row. */
+const MIN_WIDTH_FOR_ICON = 340;
+
 interface ChatBannerProps {
   chat: JournalSession | undefined;
   isWaitingForReply: boolean;
@@ -23,6 +26,7 @@ interface ChatBannerProps {
 
 export function ChatBanner({ chat, isWaitingForReply }: ChatBannerProps): ReactNode {
   const { journal } = useMember();
+  const { width } = useWindowDimensions();
   const [, savePreferences] = usePreferences();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const endAction = useAsyncAction(async (openChat: JournalSession) => {
@@ -37,7 +41,10 @@ export function ChatBanner({ chat, isWaitingForReply }: ChatBannerProps): ReactN
         onPress={() => setIsSheetOpen(true)}
         style={styles.banner}
       >
-        <Tag label={STRINGS.chat.banner} icon="information-circle-outline" />
+        <Tag
+          label={STRINGS.chat.banner}
+          icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'information-circle-outline'}
+        />
       </Touchable>
       {chat && (
         <TextLink label={STRINGS.chat.end} disabled={isWaitingForReply} onPress={() => endAction.run(chat)} />
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
   banner: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },

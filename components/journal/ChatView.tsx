@@ -1,17 +1,18 @@
 /** The Journal tab in chat mode. */
 import { type ReactNode, useRef } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CrisisCard } from '@/components/help/CrisisCard';
 import { useDeviceState } from '@/components/hooks/use-app-stores';
 import { useLocalSetting, useMember, useRecords } from '@/components/hooks/use-member';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
+import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { Screen } from '@/components/ui/Screen';
 import { JOURNAL_STRINGS as STRINGS } from '@/constants/strings/journal';
 import { SPACING } from '@/constants/tokens';
 import { findCrisisMessage, findOpenChat } from '@/lib/journal/journal-sessions';
-import { CHAT_DRAFT, moveChatDraftToNote } from '@/store/journal-actions';
+import { appendToNoteDraft, CHAT_DRAFT } from '@/store/journal-actions';
 
 import { ChatBanner } from './ChatBanner';
 import { ChatComposer } from './ChatComposer';
@@ -33,9 +34,8 @@ export function ChatView(): ReactNode {
   const chat = useRecords((collections) => findOpenChat(collections, now));
   const storedMessages = useSessionMessages(chat?.id);
   const remainingCount = useRemainingMessageCount();
-  const [{ text, pendingMessage }, setDraft] = useLocalSetting(CHAT_DRAFT);
-  // An error is about the message that it returned to the input.
-  const replyError = useStore(member.journal.state, (state) => (text ? state.replyError : null));
+  const [{ text, pendingMessage }] = useLocalSetting(CHAT_DRAFT);
+  const replyError = useStore(member.journal.state, (state) => state.replyError);
   const isCrisisDraft = useHasCrisisLanguage(text);
 
   const isWaitingForReply =
@@ -45,21 +45,19 @@ export function ChatView(): ReactNode {
   const isAtLimit = remainingCount === 0;
   const error = isOnline ? replyError : 'offline';
 
-  function setText(newText: string): void {
-    setDraft({ text: newText, pendingMessage });
-  }
-
   function startFromPrompt(prompt: string): void {
-    setText(prompt);
+    member.journal.editDraft(prompt);
     inputRef.current?.focus();
   }
 
   function continueAsNote(): void {
-    void moveChatDraftToNote(member);
+    void appendToNoteDraft(member, text);
+    member.journal.editDraft('');
     setJournalMode('note');
   }
 
   async function sendMessage(): Promise<void> {
+    if (isCrisisDraft) Keyboard.dismiss();
     const reply = await member.journal.sendDraft();
     if (reply) AccessibilityInfo.announceForAccessibility(reply);
   }
@@ -67,13 +65,13 @@ export function ChatView(): ReactNode {
   const notices = (
     <>
       {isWaitingForReply && <PendingReplyBubble />}
+      {isCrisisDraft && <CrisisCard />}
       {isAtLimit && (
         <LimitNotice hasUpgradeLink={!isCrisisDraft && !crisisMessage} onWriteNote={continueAsNote} />
       )}
       {!isAtLimit && error && <ReplyErrorNotice error={error} onWriteNote={continueAsNote} />}
     </>
   );
-  const draftCrisisCard = isCrisisDraft && <CrisisCard />;
 
   return (
     <Screen
@@ -91,7 +89,7 @@ export function ChatView(): ReactNode {
             isAtLimit={isAtLimit}
             isWaitingForReply={isWaitingForReply}
             inputRef={inputRef}
-            onChangeText={setText}
+            onChangeText={member.journal.editDraft}
             onSend={sendMessage}
           />
           <DisclaimerFooter isShort />
@@ -99,16 +97,16 @@ export function ChatView(): ReactNode {
       }
     >
       <ChatBanner chat={chat} isWaitingForReply={isWaitingForReply} />
-      {/* The draft's crisis card goes at whichever end of the list stays in view. */}
       {messages.length > 0 ? (
-        <ChatMessageList messages={messages} crisisMessageId={crisisMessage?.id}>
+        <ChatMessageList messages={messages} crisisMessage={crisisMessage}>
           {notices}
-          {draftCrisisCard}
         </ChatMessageList>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyChat}>
-          {draftCrisisCard}
           {notices}
+          {isAtLimit && !isCrisisDraft && (
+            <IllustratedMessage title={STRINGS.limit.emptyTitle} message={STRINGS.limit.emptyMessage} />
+          )}
           {!isAtLimit && !isCrisisDraft && <OpeningPrompts draftText={text} onSelect={startFromPrompt} />}
         </ScrollView>
       )}

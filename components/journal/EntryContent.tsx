@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
 import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
-import { JOURNAL_STRINGS } from '@/constants/strings/journal';
 import { SPACING } from '@/constants/tokens';
 import { findCrisisMessage } from '@/lib/journal/journal-sessions';
 import { isLockedRecord } from '@/lib/records/registry';
@@ -33,9 +32,7 @@ export function EntryContent({ session }: { session: JournalSession }): ReactNod
             {formatDateWithYear(session.date)} · {formatTime(new Date(session.createdAt))}
           </AppText>
           {findCrisisMessage(messages) && <CrisisCard />}
-          {[session, ...messages].some(isLockedRecord) && (
-            <LockedEntriesNotice title={JOURNAL_STRINGS.entry.lockedTitle} />
-          )}
+          {[session, ...messages].some(isLockedRecord) && <LockedEntriesNotice />}
           {isChat && !isLockedRecord(session) && <SummaryCard chat={session} />}
         </View>
       }

@@ -32,6 +32,7 @@ export function JournalEntryRow({ entry, query }: { entry: JournalEntry; query: 
       title={title}
       subtitle={preview}
       subtitleLineCount={2}
+      trailing={null}
       onPress={() => openJournalEntry(id)}
     />
   );

@@ -22,7 +22,7 @@ import { useHasCrisisLanguage } from './use-has-crisis-language';
 
 const STRINGS = JOURNAL_STRINGS.note;
 /** A long note scrolls inside the input, which keeps the crisis card close to the caret. */
-const INPUT_HEIGHT_RATIO = 0.34;
+const INPUT_HEIGHT_RATIOS = { default: 0.34, withCrisisCard: 0.17 };
 
 export function NoteView(): ReactNode {
   const member = useMember();
@@ -46,7 +46,6 @@ export function NoteView(): ReactNode {
         </>
       }
     >
-      {hasCrisisLanguage && <CrisisCard />}
       <TextField
         label={STRINGS.input}
         isLabelHidden
@@ -66,8 +65,9 @@ export function NoteView(): ReactNode {
             </AppText>
           </>
         }
-        style={{ height: height * INPUT_HEIGHT_RATIO }}
+        style={{ height: height * INPUT_HEIGHT_RATIOS[hasCrisisLanguage ? 'withCrisisCard' : 'default'] }}
       />
+      {hasCrisisLanguage && <CrisisCard />}
     </Screen>
   );
 }

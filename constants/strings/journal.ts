@@ -3,9 +3,8 @@ import { formatCount } from './common';
 
 export const JOURNAL_STRINGS = {
   title: 'Journal',
-  subtitle: 'Room for your thoughts',
-  formatRemainingCount: (count: number) =>
-    count === 0 ? 'More messages at midnight' : `${formatCount(count, 'message')} left today`,
+  subtitle: 'Room to think',
+  formatRemainingCount: (count: number) => `${formatCount(count, 'message')} left today`,
   mode: 'How to journal',
   modes: { chat: 'Chat', note: 'Just write' },
   writeInstead: 'Just write instead',
@@ -46,7 +45,7 @@ export const JOURNAL_STRINGS = {
     banner: 'AI · Not medical advice',
     end: 'End and save',
     emptyTitle: 'How was today?',
-    emptyMessage: 'A few words are plenty. Start anywhere.',
+    emptyMessage: 'A few words are plenty.',
     prompts: [
       { icon: 'sunny-outline', tone: 'warning', text: 'One thing that went okay was' },
       { icon: 'rainy-outline', tone: 'primary', text: 'The hardest part of today was' },
@@ -84,6 +83,8 @@ export const JOURNAL_STRINGS = {
   limit: {
     formatTitle: (count: number) => `That’s today’s ${count} free messages`,
     message: 'Chat is back at midnight. You can keep writing in private, or talk to a person now.',
+    emptyTitle: 'You made time for yourself',
+    emptyMessage: 'Your saved chats are in Past entries.',
     talk: 'Talk to someone',
     upgrade: 'Get unlimited chat with Premium',
   },
@@ -116,7 +117,6 @@ export const JOURNAL_STRINGS = {
     noSummary: 'This chat is saved without a summary.',
     summaryError: 'We couldn’t get a summary just now. Your chat is saved, and you can add one later.',
     addSummary: 'Add a summary',
-    lockedTitle: 'This entry is locked',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     deleteMessage: 'It will be removed from all your phones. This can’t be undone.',

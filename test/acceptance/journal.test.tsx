@@ -216,6 +216,17 @@ describe('the chat', () => {
     expect(getMessageInput()).toHaveDisplayValue('Hello');
   });
 
+  it('drops the notice once the unanswered message is edited', async () => {
+    const { user, server } = await renderChat();
+    server.routeOverrides['POST /journal/reply'] = () =>
+      createErrorResponse(503, 'language_model_unavailable');
+    await sendMessage(user, 'Hello');
+
+    await user.paste(getMessageInput(), 'Something else');
+
+    expect(screen.queryByText('No reply came this time')).not.toBeOnTheScreen();
+  });
+
   it('offers a new sign-in when the old one has expired', async () => {
     const { user, server } = await renderChat();
     server.revokeTokens();
@@ -300,7 +311,7 @@ describe('past entries', () => {
 
     await user.press(getButton(/Locked$/));
 
-    expect(screen.getByText('This entry is locked')).toBeOnTheScreen();
+    expect(getButton('Enter recovery key')).toBeOnTheScreen();
   });
 
   it('explains a link to an entry that does not exist', async () => {
