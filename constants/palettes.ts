@@ -138,7 +138,7 @@ export const PALETTES: Record<ThemeName, Record<ColorScheme, Palette>> = {
       surface: '#FFFFFF',
       surfaceVariant: '#EFE9FB',
       border: '#E5DDF6',
-      backdropStart: '#E3D7FC',
+      backdropStart: '#E6DBFD',
       backdropFar: '#D9CBF8',
       backdropNear: '#EAE2FC',
     },

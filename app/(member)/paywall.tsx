@@ -36,9 +36,10 @@ export default function PaywallScreen(): ReactNode {
   }
   if (planListing.status === 'loading') {
     return (
-      <PaywallLayout footer={<Button label={STRINGS.loadingPlans} isBusy onPress={billing.loadPlans} />}>
-        <PlanPickerPlaceholder />
-      </PaywallLayout>
+      <PaywallLayout
+        footer={<Button label={STRINGS.loadingPlans} isBusy onPress={billing.loadPlans} />}
+        planPicker={<PlanPickerPlaceholder />}
+      />
     );
   }
   if (planListing.status === 'error') {

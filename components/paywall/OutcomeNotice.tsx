@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useMember } from '@/components/hooks/use-member';
+import { useIsPremium, useMember } from '@/components/hooks/use-member';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { PAYWALL_STRINGS } from '@/constants/strings/paywall';
 import type { BillingOutcome } from '@/store/billing-store';
@@ -19,7 +19,11 @@ const OUTCOME_APPEARANCES: Record<Exclude<BillingOutcome, 'deferred'>, Pick<Noti
 
 export function OutcomeNotice(): ReactNode {
   const outcome = useStore(useMember().billing.state, (state) => state.outcome);
+  const isPremium = useIsPremium();
   // A deferred purchase has its own notice, which lasts until the receipt is delivered.
   if (outcome === null || outcome === 'deferred') return null;
+  // The plan can change after the operation, which makes its outcome obsolete.
+  const isSuccess = outcome === 'purchaseSucceeded' || outcome === 'restoreSucceeded';
+  if (isSuccess !== isPremium) return null;
   return <Notice {...OUTCOME_APPEARANCES[outcome]} {...PAYWALL_STRINGS.outcomes[outcome]} />;
 }

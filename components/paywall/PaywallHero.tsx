@@ -8,12 +8,16 @@ import { PebbleStack } from '@/components/ui/PebbleStack';
 import { PAYWALL_STRINGS } from '@/constants/strings/paywall';
 import { SPACING } from '@/constants/tokens';
 
-export function PaywallHero(): ReactNode {
+export function PaywallHero({ hasIllustration }: { hasIllustration: boolean }): ReactNode {
   const { title, tagline } = useIsPremium() ? PAYWALL_STRINGS.active : PAYWALL_STRINGS;
   return (
     <View style={styles.hero}>
-      <PebbleStack layerCount={3} face="great" width={140} />
-      <AppText role="heading" variant="title" isCentered style={styles.title}>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <PebbleStack layerCount={3} face="great" width={140} />
+        </View>
+      )}
+      <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered>
@@ -24,6 +28,6 @@ export function PaywallHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', marginTop: -SPACING.md },
-  title: { marginTop: SPACING.xs },
+  hero: { alignItems: 'center' },
+  illustration: { marginTop: -SPACING.md, marginBottom: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 /** What every state of the Paywall shares. */
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useMember } from '@/components/hooks/use-member';
@@ -13,10 +14,14 @@ import { ExpiryNotice } from './ExpiryNotice';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallHero } from './PaywallHero';
 
-interface PaywallLayoutProps extends PropsWithChildren {
+/** In a shorter window the plans come before the benefits, so that every price shows without scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
+interface PaywallLayoutProps {
   canRestore?: boolean;
   /** Replaces the notice of when Premium ends or ended. */
   notice?: ReactNode;
+  planPicker?: ReactNode;
   footer: ReactNode;
 }
 
@@ -32,22 +37,26 @@ function RestoreLink(): ReactNode {
   );
 }
 
-export function PaywallLayout({ canRestore, notice, footer, children }: PaywallLayoutProps): ReactNode {
+export function PaywallLayout({ canRestore, notice, planPicker, footer }: PaywallLayoutProps): ReactNode {
+  const { billing, profile } = useMember();
+  const outcome = useStore(billing.state, (state) => state.outcome);
+  const hasExpiry = useStore(profile.state, ({ premiumExpiresAt }) => premiumExpiresAt !== null);
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isSpaceLimited = isShortWindow || hasExpiry || outcome !== null;
   return (
     <Screen
+      // A new outcome resets the scroll position, so that its notice is in view.
+      key={outcome}
       hasBackdrop
       header={<TopBar leading="close" trailing={canRestore && <RestoreLink />} />}
-      footer={
-        <>
-          <OutcomeNotice />
-          {footer}
-        </>
-      }
+      footer={footer}
     >
-      <PaywallHero />
+      <PaywallHero hasIllustration={!planPicker || !isSpaceLimited} />
+      <OutcomeNotice />
       {notice ?? <ExpiryNotice />}
+      {isShortWindow && planPicker}
       <BenefitList />
-      {children}
+      {!isShortWindow && planPicker}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 /** The Paywall while there are plans to buy. */
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useMember } from '@/components/hooks/use-member';
@@ -8,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { TextLink } from '@/components/ui/TextLink';
 import { PAYWALL_STRINGS as STRINGS } from '@/constants/strings/paywall';
+import { SPACING } from '@/constants/tokens';
 import type { BillingPlan } from '@/lib/services/billing';
 
 import { PaywallLayout } from './PaywallLayout';
@@ -37,9 +39,18 @@ export function PlanOffer({ plans, defaultPlan }: PlanOfferProps): ReactNode {
           </AppText>
         </>
       }
-    >
-      <PlanPicker plans={plans} selectedPlanId={id} onSelect={setSelectedPlan} />
-      <TextLink label={STRINGS.privacy} onPress={() => router.push('/settings/privacy')} />
-    </PaywallLayout>
+      planPicker={
+        <>
+          <PlanPicker plans={plans} selectedPlanId={id} onSelect={setSelectedPlan} />
+          <TextLink
+            label={STRINGS.privacy}
+            onPress={() => router.navigate('/settings/privacy')}
+            style={styles.privacyLink}
+          />
+        </>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ privacyLink: { marginVertical: -SPACING.md } });

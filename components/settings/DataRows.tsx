@@ -2,16 +2,19 @@
 import type { ReactNode } from 'react';
 
 import { AppLockRow } from '@/components/app-lock/AppLockRow';
+import { useRecords } from '@/components/hooks/use-member';
 import { useKeyStatus } from '@/components/recovery/use-key-status';
 import { ListCard } from '@/components/ui/ListCard';
 import { PRIVACY_STRINGS } from '@/constants/strings/privacy';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { SETTINGS_STRINGS as STRINGS } from '@/constants/strings/settings';
+import { hasLockedRecords } from '@/lib/records/locked-records';
 
 import { SettingsRow } from './SettingsRow';
 
 export function DataRows(): ReactNode {
   const { areKeysSaved, hasAccountKey } = useKeyStatus();
+  const isKeyMissing = useRecords(hasLockedRecords) || !hasAccountKey;
   return (
     <ListCard>
       <SettingsRow
@@ -21,7 +24,7 @@ export function DataRows(): ReactNode {
         value={areKeysSaved ? STRINGS.keySaved : STRINGS.keyNotSaved}
         href="/recovery-key"
       />
-      {!hasAccountKey && (
+      {isKeyMissing && (
         <SettingsRow
           icon="lock-open-outline"
           tone="warning"

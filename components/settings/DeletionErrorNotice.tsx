@@ -6,14 +6,12 @@ import { Notice } from '@/components/ui/Notice';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { ApiError } from '@/lib/api/api-error';
+import { hasErrorCode } from '@/lib/api/api-error';
 
 const STRINGS = SETTINGS_STRINGS.deletion;
 
 export function DeletionErrorNotice({ error }: { error: Error }): ReactNode {
-  if (!(error instanceof ApiError))
-    return <Notice icon="alert-circle-outline" {...SETTINGS_STRINGS.eraseError} />;
-  if (error.code === 'sign_in_expired') {
+  if (hasErrorCode(error, 'sign_in_expired')) {
     return (
       <Notice
         icon="log-in-outline"

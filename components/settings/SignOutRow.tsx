@@ -51,7 +51,6 @@ export function SignOutRow(): ReactNode {
             action={{ label: SETTINGS_STRINGS.exportCopy, onPress: openExport }}
           />
         )}
-        {signOut.error && <Notice icon="alert-circle-outline" {...SETTINGS_STRINGS.eraseError} />}
       </ConfirmationSheet>
     </>
   );

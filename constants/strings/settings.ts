@@ -73,6 +73,7 @@ export const SETTINGS_STRINGS = {
       [
         ...names.map((name) => `• ${name}`),
         ...(omittedCount > 0 ? [`• and ${omittedCount} more`] : []),
+        '',
         'Nothing is lost from this phone. Check the phone’s date, then edit and save again. If that doesn’t help, update the app and keep an export.',
       ].join('\n'),
   },
@@ -106,10 +107,6 @@ export const SETTINGS_STRINGS = {
     formatDiscard: (count: number) => `Sign out and erase ${formatCount(count, 'change')}`,
     confirm: 'Yes, sign out',
     cancel: 'Stay signed in',
-  },
-  eraseError: {
-    title: 'We couldn’t finish clearing this phone',
-    message: 'Close Pebblestep, open it again, and try once more if you’re still signed in.',
   },
   deletion: {
     title: 'Delete account',

@@ -45,6 +45,7 @@ test('a purchase made offline, and its lapse', async ({ page }) => {
 
 test('a restored purchase', async ({ page }) => {
   await navigateTo(page, '/paywall');
+  await page.getByRole('radio', { name: /^Yearly/ }).waitFor();
   await page.evaluate(() => demo.services.billing.grantEntitlement('monthly'));
   await pressButton(page, 'Restore');
   await page.getByText('Your purchase is restored').waitFor();

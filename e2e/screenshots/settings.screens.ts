@@ -40,7 +40,7 @@ test('changes that have not synced', async ({ page }) => {
   await captureState(page, 'settings/sync-error');
 
   await page.unroute('**/sync');
-  await page.evaluate(() => demo.getMember().sync.syncRecords());
+  await page.getByText('Our server couldn’t take 1 change').waitFor();
   await captureState(page, 'settings/rejected-records');
   await pressButton(page, 'Sign out');
   await captureState(page, 'settings/sign-out-unsent-changes');
@@ -57,7 +57,7 @@ test('leaving', async ({ page }) => {
   await page.getByRole('textbox', { name: /^Type DELETE/ }).fill('DELETE');
   await page.evaluate(() => demo.setOffline(true));
   await pressButton(page, 'Delete my account');
-  await captureState(page, 'settings/deletion-failed');
+  await captureState(page, 'settings/deletion-failed', { extraHeight: 60 });
 });
 
 test('the Premium themes', async ({ page }) => {

@@ -32,16 +32,13 @@ export default function DeleteAccountScreen(): ReactNode {
     <Screen
       header={<TopBar title={STRINGS.title} />}
       footer={
-        <>
-          {deletion.error && <DeletionErrorNotice error={deletion.error} />}
-          <Button
-            label={STRINGS.confirm}
-            variant="destructive"
-            disabled={confirmationText.trim() !== DELETE_CONFIRMATION_TEXT}
-            isBusy={deletion.isRunning}
-            onPress={deletion.run}
-          />
-        </>
+        <Button
+          label={STRINGS.confirm}
+          variant="destructive"
+          disabled={confirmationText.trim() !== DELETE_CONFIRMATION_TEXT}
+          isBusy={deletion.isRunning}
+          onPress={deletion.run}
+        />
       }
     >
       <AppText color="onSurfaceVariant">{STRINGS.message}</AppText>
@@ -56,6 +53,7 @@ export default function DeleteAccountScreen(): ReactNode {
         isCompact
         onPress={() => router.navigate('/export')}
       />
+      {deletion.error && <DeletionErrorNotice error={deletion.error} />}
       <TextField
         label={STRINGS.confirmationLabel}
         value={confirmationText}
