@@ -41,7 +41,6 @@ export function ChatComposer({
       editable={!isAtLimit}
       aria-disabled={isAtLimit}
       multiline
-      numberOfLines={text ? undefined : 1}
       errorMessage={excessLength > 0 ? STRINGS.formatTooLong(excessLength) : null}
       trailing={
         <RoundButton
