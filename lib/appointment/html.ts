@@ -1,0 +1,28 @@
+/** Builds HTML in which an interpolated string can only be text. */
+
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+export interface Markup {
+  readonly source: string;
+}
+
+/** `false` renders nothing, for conditional content. */
+export type HtmlValue = string | number | false | Markup | HtmlValue[];
+
+function serializeValue(value: HtmlValue): string {
+  if (value === false) return '';
+  if (Array.isArray(value)) return value.map(serializeValue).join('');
+  if (typeof value === 'object') return value.source;
+  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+}
+
+/** A template tag that escapes every value that is not itself `Markup`. */
+export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Markup {
+  return { source: String.raw({ raw: literals }, ...values.map(serializeValue)) };
+}
