@@ -16,18 +16,18 @@ import { BADGE_CODES, type BadgeCode, type BadgeStatus, getBadgeStatus } from '@
 import { BadgeDetail } from './BadgeDetail';
 import { BadgeIcon } from './BadgeIcon';
 
-/** Above this text scale, a title no longer fits a third of the card. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+/** Below this window width at 100% text size, a title does not fit a third of the card. */
+const MIN_THREE_COLUMN_WIDTH = 340;
 
 function BadgeCell({ status, onPress }: { status: BadgeStatus; onPress(): void }): ReactNode {
   const { code, unlockedAt, progress, target } = status;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const caption = unlockedAt ? BADGE_STRINGS.earned : BADGE_STRINGS.formatProgress(progress, target);
   return (
     <Touchable
       aria-label={`${BADGE_TEXT[code].title}, ${caption}`}
       onPress={onPress}
-      style={[styles.cell, { width: fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%' }]}
+      style={[styles.cell, { width: width < MIN_THREE_COLUMN_WIDTH * fontScale ? '50%' : '33.3%' }]}
     >
       <BadgeIcon code={code} isLocked={!unlockedAt} width={66} />
       <AppText variant="captionStrong" isCentered style={styles.title}>
