@@ -148,7 +148,7 @@ def production_environment(database_url, smtp_server):
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_server.port),
         "SMTP_SECURITY": "none",
-        "SMTP_SENDER": "Pebblestep <hello@example.com>",
+        "SMTP_SENDER": "hello@example.com",
         "LANGUAGE_MODEL_URL": "http://language-model.invalid/v1",
     }
 

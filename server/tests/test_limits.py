@@ -104,6 +104,12 @@ async def test_list_field_reports_only_its_first_invalid_item(member_client):
     assert len(response.json()["detail"]) == 1
 
 
+async def test_profile_update_with_many_unknown_fields_reports_one_error(member_client):
+    response = await member_client.patch("/me", json={f"field{index}": 0 for index in range(1000)})
+
+    assert len(response.json()["detail"]) == 1
+
+
 async def test_error_response_holds_a_limited_number_of_field_errors(member_client):
     response = await push_records(member_client, *[{"type": "task"}] * 500)
 

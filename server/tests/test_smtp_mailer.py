@@ -11,7 +11,7 @@ from tests.processes import run_command
 from tests.smtp_server import run_smtp_server
 
 CODE = "481502"
-SENDER = "Pebblestep <hello@example.com>"
+SENDER = "hello@example.com"
 
 
 async def send_code(port, security="none", **credentials):
@@ -48,7 +48,7 @@ async def test_code_is_delivered_to_the_address(smtp_server):
     await send_code(smtp_server.port)
 
     assert [envelope.rcpt_tos for envelope in smtp_server.envelopes] == [[EMAIL]]
-    assert smtp_server.get_last_message()["From"] == SENDER
+    assert smtp_server.get_last_message()["From"] == f"Pebblestep <{SENDER}>"
     assert smtp_server.get_last_code() == CODE
 
 

@@ -7,6 +7,7 @@ from typing import Literal
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
+from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
@@ -101,8 +102,14 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     )
 
 
+def log_database_error(connection: HTTPConnection, error: Exception) -> None:
+    """Logs one line: an outage fails every request, and the later lines of `error` can quote a row."""
+    summary = str(error).partition("\n")[0]
+    logger.error("Database error at %s: %s: %s", connection.url.path, type(error).__name__, summary)
+
+
 async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-    logger.error("Database error in %s %s", request.method, request.url.path, exc_info=error)
+    log_database_error(request, error)
     return create_error_response(DatabaseUnavailableError())
 
 

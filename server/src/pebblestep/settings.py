@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, HttpUrl, NameEmail, PositiveInt, SecretStr, ValidationError
+from pydantic import AfterValidator, EmailStr, HttpUrl, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -54,7 +54,7 @@ class SmtpSettings(BaseSettings):
 
     host: str
     port: int = 587
-    sender: NameEmail
+    sender: EmailStr
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr | None = None

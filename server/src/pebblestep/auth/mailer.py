@@ -29,7 +29,7 @@ class SmtpMailer:
     async def send_sign_in_code(self, email: str, code: str) -> None:
         settings = self._settings
         message = EmailMessage()
-        message["From"] = formataddr((settings.sender.name, settings.sender.email))
+        message["From"] = formataddr(("Pebblestep", settings.sender))
         message["To"] = email
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)

@@ -1,7 +1,6 @@
 """Serves one connection of `WS /sync/events`."""
 
 import asyncio
-import logging
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -12,10 +11,8 @@ from pebblestep.auth.service import accept_token, authenticate_user
 from pebblestep.auth.tokens import TokenClaims
 from pebblestep.context import AppContext
 from pebblestep.database import DATABASE_ERRORS
-from pebblestep.errors import ApiError, DatabaseUnavailableError
+from pebblestep.errors import ApiError, DatabaseUnavailableError, log_database_error
 from pebblestep.sync.schemas import SubscribeMessage
-
-logger = logging.getLogger(__name__)
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
 # An event loop timer can fire slightly early, when the token is still valid.
@@ -49,9 +46,10 @@ async def send_changes(websocket: WebSocket, context: AppContext, claims: TokenC
         disconnect_task = asyncio.create_task(wait_for_disconnect(websocket))
         disconnect_task.add_done_callback(lambda _task: wakeup.set())
         try:
-            while True:
+            while not disconnect_task.done():
                 wakeup.clear()
                 await authenticate_user(context, claims)
+                # The client can disconnect during the query.
                 if disconnect_task.done():
                     return
                 await websocket.send_json({"type": "changed"})
@@ -77,5 +75,5 @@ async def serve_connection(websocket: WebSocket, context: AppContext) -> None:
         except ApiError as error:
             await close_with_error(websocket, error)
         except DATABASE_ERRORS as error:
-            logger.error("Database error in WS /sync/events: %r", error)
+            log_database_error(websocket, error)
             await close_with_error(websocket, DatabaseUnavailableError())
