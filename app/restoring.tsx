@@ -17,14 +17,8 @@ const STRINGS = RECOVERY_STRINGS.restoring;
 
 function RestoreProgress({ sync }: { sync: SyncClient }): ReactNode {
   const pullProgress = useStore(sync.state, (state) => state.pullProgress);
-  const footer = (
-    <>
-      <RestoreFailure sync={sync} />
-      <SwitchAccountLink />
-    </>
-  );
   return (
-    <Screen hasBackdrop header={<HelpBar />} footer={footer}>
+    <Screen hasBackdrop header={<HelpBar />}>
       <IllustratedMessage
         title={STRINGS.title}
         message={STRINGS.message}
@@ -32,6 +26,8 @@ function RestoreProgress({ sync }: { sync: SyncClient }): ReactNode {
       >
         <ProgressTrack label={STRINGS.progress} progress={pullProgress} />
       </IllustratedMessage>
+      <RestoreFailure sync={sync} />
+      <SwitchAccountLink />
     </Screen>
   );
 }

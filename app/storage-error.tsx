@@ -26,8 +26,9 @@ export default function StorageErrorScreen(): ReactNode {
   const isBusy = retry.isRunning || restore.isRunning;
   const isReadError = sessionState.operation === 'read';
   const { title, message } = isReadError ? STRINGS : RECOVERY_STRINGS.storageFull;
-  const footer = (
-    <>
+  return (
+    <Screen hasBackdrop header={<HelpBar />}>
+      <IllustratedMessage title={title} message={message} />
       {hasAttempted && !isBusy && (
         <Notice
           icon="alert-circle-outline"
@@ -51,11 +52,6 @@ export default function StorageErrorScreen(): ReactNode {
         />
       )}
       <SwitchAccountLink />
-    </>
-  );
-  return (
-    <Screen hasBackdrop header={<HelpBar />} footer={footer}>
-      <IllustratedMessage title={title} message={message} />
     </Screen>
   );
 }
