@@ -1,6 +1,5 @@
 /** Moves what this phone stored under another key or user id into the open account. */
 import type { UserKey } from '@/lib/keys/keyring';
-import { isLaterVersion } from '@/lib/records/conflict-rules';
 import { isLockedRecord, isPrivateRecord } from '@/lib/records/registry';
 import type { AppRecord } from '@/lib/records/types';
 import { createUserStorage } from '@/lib/storage/encrypted-storage';
@@ -31,7 +30,7 @@ export async function transferScope(account: Account, { userId, key }: SourceSco
     userId === account.userId
       ? records.map((record) => assignKeyId(record, key.id))
       : records.filter((record) => !isLockedRecord(record));
-  await repository.mergeRecords(transferableRecords, isLaterVersion);
+  await repository.mergeRecords(transferableRecords);
   await localSettings.copyMissingValues(source.settings);
   await eraseStoredData(services, getScopePrefix({ userId, keyId: key.id }));
 }

@@ -161,7 +161,7 @@ it('shows Today and the mood history with values that only a newer release knows
   const entry = buildMoodEntry({
     note: 'Coffee on the balcony',
     tags: ['weather'],
-    tagLevels: { weather: 'good' },
+    tagLevels: { weather: 'stormy' },
   });
   const phone = await createMemberPhone({ records: [entry] });
   const updatedAt = new Date(NOW).toISOString();

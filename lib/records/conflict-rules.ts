@@ -1,7 +1,6 @@
 /** Decides between two versions of one record. */
 import { dequal } from 'dequal/lite';
 
-import { isLockedRecord } from './registry';
 import type { AppRecord } from './types';
 
 /** Returns whether `incoming` replaces `stored`. */
@@ -12,10 +11,6 @@ export const isLaterVersion: ConflictRule = (incoming, stored) => incoming.updat
 /** The server's version wins a tie, because the server has already kept it. */
 export const shouldAcceptServerRecord: ConflictRule = (incoming, stored) =>
   incoming.updatedAt >= stored.updatedAt && !dequal(incoming, stored);
-
-/** The user cannot see what a locked record holds, so an import neither replaces one nor replaces with one. */
-export const shouldAcceptImportedRecord: ConflictRule = (incoming, stored) =>
-  isLaterVersion(incoming, stored) && !isLockedRecord(stored) && !isLockedRecord(incoming);
 
 export function selectLatestVersions(records: readonly AppRecord[]): AppRecord[] {
   const recordsByKey = new Map<string, AppRecord>();

@@ -5,8 +5,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Collections } from '@/lib/records/collection';
 import {
   type ConflictRule,
+  isLaterVersion,
   selectLatestVersions,
-  shouldAcceptImportedRecord,
   shouldAcceptServerRecord,
 } from '@/lib/records/conflict-rules';
 import { getPartitionId, RECORD_TYPE_DEFINITIONS, RECORD_TYPES } from '@/lib/records/registry';
@@ -95,13 +95,10 @@ export class RecordRepository {
   }
 
   /** Adds records that keep their own `updatedAt`. Resolves to the number that it stored and queued. */
-  async mergeRecords(
-    records: readonly AppRecord[],
-    shouldAccept: ConflictRule = shouldAcceptImportedRecord,
-  ): Promise<number> {
+  async mergeRecords(records: readonly AppRecord[]): Promise<number> {
     await this.loadRecordTypes(RECORD_TYPES);
     return this.lock.runExclusive(async () => {
-      const acceptedRecords = await this.selectAcceptedRecords(records, shouldAccept);
+      const acceptedRecords = await this.selectAcceptedRecords(records, isLaterVersion);
       await this.queueAndWrite(acceptedRecords);
       return acceptedRecords.length;
     });
