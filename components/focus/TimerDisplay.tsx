@@ -44,7 +44,13 @@ function RunningClock({ endsAtMs, scale }: { endsAtMs: number; scale: number }):
 
 function Caption({ text }: { text: string }): ReactNode {
   return (
-    <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
+    <AppText
+      variant="caption"
+      color="onSurfaceVariant"
+      isCentered
+      maxFontSizeMultiplier={1.3}
+      style={styles.caption}
+    >
       {text}
     </AppText>
   );
@@ -124,5 +130,7 @@ export function TimerDisplay({ timer }: { timer: Timer }): ReactNode {
 
 const styles = StyleSheet.create({
   clock: { fontVariant: ['tabular-nums'] },
+  // The ring is narrower below its centre.
+  caption: { maxWidth: '64%' },
   resultTitle: { marginTop: SPACING.sm },
 });

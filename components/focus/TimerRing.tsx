@@ -103,12 +103,14 @@ export function TimerRing({
           animatedProps={arcProps}
         />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>
+      <View style={[StyleSheet.absoluteFill, styles.content, { paddingBottom: size * 0.08 }]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center' },
-  content: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: '11%', paddingBottom: '8%' },
+  content: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -23,6 +23,7 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactN
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const quickDates = [today, shiftDate(today, 1)];
   const customDate = dueDate !== null && !quickDates.includes(dueDate) ? dueDate : null;
+  const customDateTone = customDate !== null && customDate < today ? 'neutral' : 'primary';
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -48,7 +49,7 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactN
       <Chip
         icon="calendar-outline"
         label={customDate ? describeDueDate(customDate, today, formatter) : STRINGS.pick}
-        tone={customDate ? 'primary' : undefined}
+        tone={customDate ? customDateTone : undefined}
         onPress={openPicker}
       />
       {customDate && (

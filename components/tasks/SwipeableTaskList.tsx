@@ -1,5 +1,5 @@
 /** A virtualised list of tasks in sections. A short swipe shows Delete, and a long one deletes. */
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   type ListRenderItemInfo,
   type SectionListRenderItemInfo,
@@ -65,10 +65,12 @@ export function SwipeableTaskList({
   const member = useMember();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
 
   async function deleteRow(taskId: string, rows: RowMap<Task>): Promise<void> {
     const task = findRecord(member.repository.collections.getState().task, taskId);
     if (task && !(await deleteTask(member, task))) rows[taskId]?.closeRow();
+    setSwipedTaskId(null);
   }
 
   function renderRow(row: ListRenderItemInfo<Task>): ReactElement {
@@ -76,7 +78,7 @@ export function SwipeableTaskList({
     const { item, index, section } = row as SectionListRenderItemInfo<Task>;
     return (
       <ListCardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-        {renderTask(item)}
+        <View style={item.id === swipedTaskId && styles.swipedRow}>{renderTask(item)}</View>
       </ListCardSegment>
     );
   }
@@ -110,6 +112,9 @@ export function SwipeableTaskList({
       rightActivationValue={-width * FULL_SWIPE_RATIO}
       rightActionValue={-width}
       onRightAction={deleteRow}
+      swipeGestureBegan={setSwipedTaskId}
+      onRowDidClose={(taskId) => setSwipedTaskId((currentId) => (currentId === taskId ? null : currentId))}
+      closeOnRowBeginSwipe
       // The library tracks the drag and the row's offset in JavaScript.
       useNativeDriver={false}
     />
@@ -119,6 +124,8 @@ export function SwipeableTaskList({
 const useStyles = createThemedStyles((colors) => ({
   sectionHeader: { paddingBottom: SPACING.sm },
   sectionFooter: { height: CARD_GAP - SPACING.xs },
+  // A tap on a swiped row closes it instead of reaching its controls.
+  swipedRow: { pointerEvents: 'none' },
   deleteButton: {
     flex: 1,
     width: DELETE_BUTTON_WIDTH,

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
+import { TYPOGRAPHY } from '@/constants/tokens';
 import { isFocusActive } from '@/lib/focus/timer';
 import type { Task } from '@/lib/records/types';
 import { FOCUS_TIMER } from '@/store/focus-store';
@@ -56,7 +57,7 @@ export function TaskForm({ task, onComplete, onDelete }: TaskFormProps): ReactNo
         />
       }
     >
-      <TextField {...fieldProps} label={STRINGS.titleLabel} />
+      <TextField {...fieldProps} label={STRINGS.titleLabel} style={TYPOGRAPHY.bodyStrong} />
       <DueDatePicker
         dueDate={task.dueDate}
         onChange={(dueDate) => updateTask(member, task.id, () => ({ dueDate }))}

@@ -19,7 +19,7 @@ import { useDeleteAction } from './use-delete-action';
 
 interface TaskRowProps {
   task: Task;
-  /** True in a list whose heading already says that the task is due today. */
+  /** Leaves out a due date of today, where a heading or the next step says more. */
   isTodayLabelHidden?: boolean;
   onCheck(task: Task): void;
 }

@@ -45,7 +45,7 @@ export function TodayTasks(): ReactNode {
       />
       <ListCard>
         {tasks.slice(0, TOP_TASK_COUNT).map((task) => (
-          <TaskRow key={task.id} task={task} onCheck={checkTask} />
+          <TaskRow key={task.id} task={task} isTodayLabelHidden={task.steps.length > 0} onCheck={checkTask} />
         ))}
         <AddRow
           label={TASK_STRINGS.addTask}

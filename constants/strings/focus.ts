@@ -20,7 +20,7 @@ export const FOCUS_STRINGS = {
   stop: 'Stop',
   result: {
     finishedTitle: 'Nicely done',
-    formatFinishedMessage: (points: number) => `+${points} points. The next round can wait for you.`,
+    formatFinishedMessage: (points: number) => `+${points} points. Go again when you like.`,
     stoppedTitle: 'You made a start',
     stoppedMessage: 'Stopping is fine. Come back when you like.',
     formatMinutes: (minutes: number) =>

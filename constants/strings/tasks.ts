@@ -56,8 +56,8 @@ export const TASK_STRINGS = {
   completed: {
     title: 'Completed',
     description: 'See what you’ve done, or bring a task back',
-    emptyTitle: 'Finished tasks gather here',
-    emptyMessage: 'Tick one off your list. You can always bring it back.',
+    emptyTitle: 'Room for small wins',
+    emptyMessage: 'Tick one off your list and it lands here. You can always bring it back.',
     restore: 'Restore',
     restored: 'Back on your list',
     formatRestore: (title: string) => `Restore ${title}`,

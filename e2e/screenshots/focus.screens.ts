@@ -25,6 +25,7 @@ test('one cycle', async ({ page }) => {
   await advanceMinutes(page, 19);
   await captureState(page, 'focus/break');
   await advanceMinutes(page, 5);
+  await page.evaluate(() => demo.stores.toasts.dismissToast());
   await captureState(page, 'focus/finished');
   await pressButton(page, 'Start focus');
   await advanceMinutes(page, 12);

@@ -11,15 +11,10 @@ const LONGEST_TITLE =
 
 async function swipeLeft(page, title, distance) {
   const { x, y, width, height } = await page.getByRole('button', { name: title, exact: true }).boundingBox();
-  const devtools = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, offset) =>
-    devtools.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{ x: x + width - offset, y: y + height / 2 }],
-    });
-  await dispatchTouch('touchStart', 0);
-  for (let offset = 10; offset <= distance; offset += 10) await dispatchTouch('touchMove', offset);
-  await dispatchTouch('touchEnd', distance);
+  await page.mouse.move(x + width - 1, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - distance, y + height / 2, { steps: 20 });
+  await page.mouse.up();
 }
 
 test('a first task', async ({ page }) => {
@@ -40,7 +35,7 @@ test('a first task', async ({ page }) => {
   await pressButton(page, 'More');
   await captureState(page, 'tasks/menu');
   await pressButton(page, /^Completed/);
-  await page.getByText('Finished tasks gather here').waitFor();
+  await page.getByText('Room for small wins').waitFor();
   await captureState(page, 'tasks/completed-empty');
   await navigateTo(page, '/task/unknown');
   await captureState(page, 'tasks/missing');
@@ -55,8 +50,9 @@ test('a full list', async ({ page }) => {
   await captureState(page, 'tasks/swipe');
   await swipeLeft(page, 'Sort the post', 280);
   await expect(page.getByText('Task deleted')).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Water the plants' }).click();
-  await page.getByRole('checkbox', { name: 'Water the plants' }).waitFor({ state: 'detached' });
+  await pressButton(page, 'Undo');
+  await page.getByRole('checkbox', { name: 'Sort the post' }).click();
+  await page.getByRole('checkbox', { name: 'Sort the post' }).waitFor({ state: 'detached' });
   await captureState(page, 'tasks/undo');
   await pressButton(page, /^Book the dentist/);
   await page.evaluate(() => demo.stores.toasts.dismissToast());

@@ -1,20 +1,12 @@
-import { groupBy } from '@/lib/arrays';
 import { createDateFormatter } from '@/lib/date-formatter';
-import { getPartitionId } from '@/lib/records/registry';
-import { buildDoneTask, buildTask, TODAY } from '@/test/builders';
+import { buildCollections, buildDoneTask, buildTask, TODAY } from '@/test/builders';
 
 import { listCompletedMonths } from './completed-tasks';
 import { listOpenTasks } from './open-tasks';
 import { describeDueDate, describeSteps } from './task-description';
 import { getTitleError } from './task-input';
 
-function buildCollection(tasks) {
-  const groups = [...groupBy(tasks, getPartitionId)];
-  return new Map(
-    groups.map(([partitionId, group]) => [partitionId, new Map(group.map((task) => [task.id, task]))]),
-  );
-}
-
+const buildCollection = (tasks) => buildCollections(tasks).task;
 const listIds = (tasks) => tasks.map(({ id }) => id);
 
 describe('listOpenTasks', () => {

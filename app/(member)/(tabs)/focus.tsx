@@ -19,12 +19,12 @@ export default function FocusScreen(): ReactNode {
   const [timer] = useLocalSetting(FOCUS_TIMER);
   return (
     <Screen hasBackdrop header={<FocusHeader timer={timer} />}>
-      <BlockedNotificationsNotice />
       <View style={styles.timer}>
         <LinkedTaskPicker />
         <TimerDisplay timer={timer} />
         {timer.status === 'ended' ? <ResultActions timer={timer} /> : <TimerControls timer={timer} />}
       </View>
+      <BlockedNotificationsNotice />
       <QuickTaskInput />
       <TimerSettingsLink />
     </Screen>
