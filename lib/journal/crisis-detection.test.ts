@@ -22,6 +22,10 @@ describe('containsCrisisLanguage', () => {
     'I’m just a burden',
     'I took 30 of my sleeping pills',
     'I have been stockpiling my meds',
+    'Death sounds peaceful',
+    'The voices keep telling me to jump',
+    'I doubt I will make it to my birthday',
+    'My cat is the only reason I’m still here',
     'My stepdad hits me when he drinks',
     'I don’t feel safe at home',
   ])('catches "%s"', (text) => {
