@@ -11,7 +11,6 @@ import { createStore, del, delMany, get, keys, set, setMany } from 'idb-keyval';
 import { FakeDeviceLock } from '@/dev/fakes/fake-device-lock';
 import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
 
-
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserPdfSharing } from './browser-pdf-sharing';

@@ -9,6 +9,7 @@ import {
   type TimeOfDay,
 } from '@/lib/app-date';
 import { changeMode, getDayPlan } from '@/lib/first-step/day-plan';
+import { hashString } from '@/lib/hash';
 import { EMPTY_MOOD_DETAILS, getMoodEntryId, MOOD_SLOTS, MOOD_TAGS } from '@/lib/mood/mood-entries';
 import type { MoodScore, RecordDraft } from '@/lib/records/types';
 
@@ -194,7 +195,11 @@ function generateHabit(
       habitId,
       date,
       done: true,
-      checkedAt: getTimestamp(date, checkTime),
+      checkedAt: getTimestamp(
+        date,
+        checkTime,
+        date === getAppDate(now) ? 0 : -(hashString(date + name) % 25),
+      ),
       isRestDay: false,
     }));
   return [

@@ -60,4 +60,29 @@ export const SAMPLE_JOURNAL_TOPICS = [
     aiText: 'That sounds like a good stretch of time. What did you enjoy most?',
     summary: 'You enjoyed a phone-free walk with your sister.',
   },
+  {
+    userText: 'I lost track of time and was late again.',
+    aiText: 'That’s a frustrating feeling. What was holding your attention just before?',
+    summary: 'Time slipped away, and you thought about setting a leaving alarm.',
+  },
+  {
+    userText: 'Cleared the whole kitchen table while a podcast played.',
+    aiText: 'That’s a real win, and the podcast was a clever helper. How does the room feel now?',
+    summary: 'A podcast helped you clear the kitchen table.',
+  },
+  {
+    userText: 'I snapped at Alex and felt bad straight away.',
+    aiText: 'Noticing so quickly shows how much you care. What did you need just then?',
+    summary: 'You snapped when you were tired, and wanted to put it right.',
+  },
+  {
+    userText: 'Three new ideas today and I want to start all of them.',
+    aiText: 'What a lively day. Which one would you be gladdest to try first?',
+    summary: 'You had three ideas and chose one to try first.',
+  },
+  {
+    userText: 'Didn’t do much. Mostly rested.',
+    aiText: 'Resting counts too. Was there a moment that felt good?',
+    summary: 'You let yourself have a slow day.',
+  },
 ];
