@@ -18,13 +18,13 @@ module.exports = defineConfig([
   globalIgnores(['dist', 'server', 'screenshots', 'test-results', '**/.expo', '**/*.generated.ts']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           alphabetize: { order: 'asc' },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],

@@ -1,10 +1,11 @@
 /** What the Demo panel and the browser tests can do. */
 
+import { router } from 'expo-router';
+
 import { buildPreferenceDrafts, DEFAULT_REMINDER_TIMES } from '@/lib/preferences';
 import type { AppStores } from '@/store/app-stores';
 import type { Member } from '@/store/member';
 import { IS_REMINDER_SETUP_PENDING } from '@/store/session-store';
-import { router } from 'expo-router';
 
 import { demoState } from './demo-state';
 import { fetchTestLoginTokens } from './dev-api';

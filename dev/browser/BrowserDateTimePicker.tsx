@@ -1,5 +1,7 @@
 /** Stands in for the native picker with the browser's date or time input. */
 
+import { type ReactNode, useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/components/ui/theme';
@@ -7,7 +9,6 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FONT_FAMILY, RADIUS, SPACING } from '@/constants/tokens';
 import { combineDateAndTime, formatIsoDate, getTimeOfDay } from '@/lib/app-date';
 import type { DateTimePickerProps } from '@/lib/services/device';
-import { type ReactNode, useState } from 'react';
 
 export function BrowserDateTimePicker({
   mode,

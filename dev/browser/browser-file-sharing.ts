@@ -1,6 +1,7 @@
 /** Stands in for the share sheet with a download, and for the document picker with a file input. */
-import type { FileSharing } from '@/lib/services/file-sharing';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileSharing } from '@/lib/services/file-sharing';
 
 export const browserFileSharing: FileSharing = {
   async shareFile({ name, mimeType, text }) {

@@ -1,15 +1,15 @@
 /** Stand-ins for what a browser lacks. Its secrets are not protected, so it is for sample data only. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, del, delMany, get, keys, set, setMany } from 'idb-keyval';
+
 import { createPortableServices } from '@/adapters/portable-services';
 import { textSharing } from '@/adapters/text-sharing';
 import { unavailableBilling } from '@/adapters/unavailable-billing';
 import { urlOpener } from '@/adapters/url-opener';
-import type { Services } from '@/lib/services';
-import type { NetworkMonitor } from '@/lib/services/device';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createStore, del, delMany, get, keys, set, setMany } from 'idb-keyval';
-
 import { FakeDeviceLock } from '@/dev/fakes/fake-device-lock';
 import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
+import type { Services } from '@/lib/services';
+import type { NetworkMonitor } from '@/lib/services/device';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browser-file-sharing';

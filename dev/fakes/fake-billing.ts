@@ -1,8 +1,9 @@
 /** A store with two plans. The development server accepts its receipts. */
 
+import { addMonths } from 'date-fns/addMonths';
+
 import type { Billing, BillingPlan, Entitlement } from '@/lib/services/billing';
 import type { Clock } from '@/lib/services/device';
-import { addMonths } from 'date-fns/addMonths';
 
 const PLANS: BillingPlan[] = [
   { id: 'yearly', period: 'year', price: '$29.99' },

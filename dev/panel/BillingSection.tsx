@@ -1,16 +1,16 @@
 /** Chooses how the fake store answers, and ends the signed-in member's Premium. */
 
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
 import { useDeviceState, useSessionState } from '@/components/hooks/use-app-stores';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { isPremiumActive } from '@/lib/plan';
-import type { Member } from '@/store/member';
-import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
-
 import type { DemoControls } from '@/dev/demo-controls';
 import type { PurchaseOutcome } from '@/dev/fakes/fake-billing';
+import { isPremiumActive } from '@/lib/plan';
+import type { Member } from '@/store/member';
 
 const OUTCOME_OPTIONS: { value: PurchaseOutcome; label: string }[] = [
   { value: 'success', label: 'Succeed' },

@@ -1,11 +1,11 @@
 /** Chooses how the fake calendar answers. */
 
+import { type ReactNode, useState } from 'react';
+
 import { useSessionState } from '@/components/hooks/use-app-stores';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { type ReactNode, useState } from 'react';
-
 import type { DemoControls } from '@/dev/demo-controls';
 import type { CalendarScenario } from '@/dev/fakes/fake-calendar-source';
 

@@ -1,16 +1,16 @@
 /** Gives the Demo bar its own strip above the app, so that it covers no control. */
 
+import { type ComponentType, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
 import { useSessionState } from '@/components/hooks/use-app-stores';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/components/ui/theme';
 import { SPACING } from '@/constants/tokens';
-import { type ComponentType, type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-
 import type { DemoControls } from '@/dev/demo-controls';
 import { demoState } from '@/dev/demo-state';
 

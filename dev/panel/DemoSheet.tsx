@@ -1,7 +1,7 @@
 /** The Demo panel's controls. */
-import { Sheet } from '@/components/ui/Sheet';
 import type { ReactNode } from 'react';
 
+import { Sheet } from '@/components/ui/Sheet';
 import type { DemoControls } from '@/dev/demo-controls';
 
 import { BillingSection } from './BillingSection';
@@ -9,8 +9,8 @@ import { CalendarSection } from './CalendarSection';
 import { DeviceSection } from './DeviceSection';
 import { JournalSection } from './JournalSection';
 import { NotificationSection } from './NotificationSection';
-import { TimerSection } from './TimerSection';
 import { SignInCode } from './SignInCode';
+import { TimerSection } from './TimerSection';
 
 interface DemoSheetProps {
   controls: DemoControls;

@@ -1,13 +1,13 @@
 /** Moves the app's clock and cuts its connection. */
 
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
 import { useDeviceState } from '@/components/hooks/use-app-stores';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-
 import type { DemoControls } from '@/dev/demo-controls';
 import { demoState } from '@/dev/demo-state';
 

@@ -1,9 +1,9 @@
 /** Says whether the journal's replies are scripted or come from a language model. */
 
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import type { DemoControls } from '@/dev/demo-controls';
 import { fetchIsLanguageModelScripted } from '@/dev/dev-api';
 

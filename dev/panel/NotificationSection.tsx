@@ -1,17 +1,17 @@
 /** Lists the scheduled notifications. With the recording fake, it also responds to one and sets the permission. */
 
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/tokens';
-import type { LocalNotification, NotificationPermission, Notifier } from '@/lib/services/notifier';
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import type { DemoControls } from '@/dev/demo-controls';
 import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
+import type { LocalNotification, NotificationPermission, Notifier } from '@/lib/services/notifier';
 
 const POLL_INTERVAL_MS = 500;
 const COLLAPSED_ROW_COUNT = 3;

@@ -1,10 +1,9 @@
 /** Shows the latest code that the development server issued for the typed address. */
-import { useAppStores } from '@/components/hooks/use-app-stores';
-import { AppText } from '@/components/ui/AppText';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-
+import { useAppStores } from '@/components/hooks/use-app-stores';
+import { AppText } from '@/components/ui/AppText';
 import { issuedCodeCount } from '@/dev/demo-state';
 import { fetchSignInCode } from '@/dev/dev-api';
 

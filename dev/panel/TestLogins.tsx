@@ -1,12 +1,12 @@
 /** One-tap sample members, and the latest sign-in code. */
 
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/tokens';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import type { DemoControls } from '@/dev/demo-controls';
 
 import { SignInCode } from './SignInCode';

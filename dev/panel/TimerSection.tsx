@@ -1,15 +1,15 @@
 /** Finishes the running timer by moving the app's clock to the end of its phase. */
 
-import { useSessionState } from '@/components/hooks/use-app-stores';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
-import { getRemainingMs } from '@/lib/focus/timer';
-import { FOCUS_TIMER } from '@/store/focus-store';
-import type { Member } from '@/store/member';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useSessionState } from '@/components/hooks/use-app-stores';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import type { DemoControls } from '@/dev/demo-controls';
+import { getRemainingMs } from '@/lib/focus/timer';
+import { FOCUS_TIMER } from '@/store/focus-store';
+import type { Member } from '@/store/member';
 
 function FinishTimerRow({ controls, member }: { controls: DemoControls; member: Member }): ReactNode {
   const { localSettings, services } = member;
