@@ -16,12 +16,14 @@ import { screenWakeLock } from './screen-wake-lock';
 import { secretStorage } from './secret-storage';
 import { removeTemporaryFiles } from './temporary-files';
 import { textSharing } from './text-sharing';
+import { enableTimeZoneReload } from './time-zone-reload';
 import { unavailableBilling } from './unavailable-billing';
 import { urlOpener } from './url-opener';
 
 export function createDeviceServices(apiUrl: string): Services {
   removeTemporaryFiles();
   const portableServices = createPortableServices(apiUrl);
+  enableTimeZoneReload(portableServices);
   return {
     ...portableServices,
     billing: unavailableBilling,
