@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 const DIRECTORY_NAME = 'shared-files';
+/** Where expo-print writes a PDF and expo-document-picker copies a file, on both platforms. */
+const LIBRARY_DIRECTORY_NAMES = ['Print', 'DocumentPicker'];
 /** On Android the receiving app can still be reading the file when the share sheet has closed. */
 const ANDROID_REMOVAL_DELAY_MS = 60_000;
 
@@ -20,9 +22,11 @@ function removeDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
 
-/** Removes what a kill during an earlier share left behind. */
+/** Removes what a kill during an earlier share or import left behind. */
 export function removeTemporaryFiles(): void {
-  removeDirectory(new Directory(Paths.cache, DIRECTORY_NAME));
+  for (const name of [DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+    removeDirectory(new Directory(Paths.cache, name));
+  }
 }
 
 export async function shareTemporaryFile(
