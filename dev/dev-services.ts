@@ -1,10 +1,10 @@
 /** The services of the development entry. A phone keeps its real adapters but for billing and calendar. */
 
+import { Platform } from 'react-native';
+
 import type { Services } from '@/lib/services';
 import type { NetworkMonitor } from '@/lib/services/device';
 import type { Transport } from '@/lib/services/transport';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/browser-services';
 import { demoState, issuedCodeCount } from './demo-state';
@@ -18,11 +18,11 @@ export interface DevServices extends Services {
 
 function createPlatformServices(): Services {
   // The API runs on Metro's host, so a phone on the same network needs no setting.
-  const port = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
-  if (Platform.OS === 'web') return createBrowserServices(`http://${location.hostname}:${port}`);
-  const metroHost = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+  // On a phone, @expo/metro-runtime sets `location` to the address that served the bundle.
+  const apiUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '8000'}`;
+  if (Platform.OS === 'web') return createBrowserServices(apiUrl);
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its native modules must not load in a browser
-  return require('@/adapters/device-services').createDeviceServices(`http://${metroHost}:${port}`);
+  return require('@/adapters/device-services').createDeviceServices(apiUrl);
 }
 
 function connectMonitorToPanel(networkMonitor: NetworkMonitor): NetworkMonitor {
