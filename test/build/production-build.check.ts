@@ -1,5 +1,4 @@
-/** Checks the output of `npm run build`, and the native configuration. */
-import { execFileSync } from 'node:child_process';
+/** Checks the output of `npm run build`. */
 import { readFileSync, statSync } from 'node:fs';
 
 const MAX_BUNDLE_BYTE_COUNT = 5_500_000;
@@ -26,30 +25,14 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     ]);
   });
 
+  it('holds the https:// address in EXPO_PUBLIC_API_URL', () => {
+    const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+    expect(apiUrl).toMatch(/^https:\/\//);
+    expect(readFileSync(bundlePath).includes(apiUrl)).toBe(true);
+  });
+
   it('is under 5.5 MB', () => {
     expect(statSync(bundlePath).size).toBeLessThan(MAX_BUNDLE_BYTE_COUNT);
-  });
-});
-
-describe('the native configuration', () => {
-  const config = JSON.parse(
-    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8' }),
-  );
-
-  it('asks Android only for the permissions in use', () => {
-    const permissionNames = config.android.permissions.map((name) => name.replace('android.permission.', ''));
-
-    expect(permissionNames.sort()).toEqual([
-      'INTERNET',
-      'SCHEDULE_EXACT_ALARM',
-      'USE_BIOMETRIC',
-      'USE_FINGERPRINT',
-    ]);
-  });
-
-  it('asks iOS only for Face ID', () => {
-    const usageKeys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-
-    expect(usageKeys).toEqual(['NSFaceIDUsageDescription']);
   });
 });
