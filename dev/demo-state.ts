@@ -2,10 +2,13 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import type { NotificationPermission } from '@/lib/services/notifier';
+
 interface DemoState {
   clockOffsetMs: number;
   isOffline: boolean;
   isPanelHidden: boolean;
+  notificationPermission: NotificationPermission;
 }
 
 const NO_STORAGE: StateStorage = {
@@ -15,10 +18,18 @@ const NO_STORAGE: StateStorage = {
 };
 
 export const demoState = createStore(
-  persist((): DemoState => ({ clockOffsetMs: 0, isOffline: false, isPanelHidden: false }), {
-    name: 'demo',
-    storage: createJSONStorage(() => globalThis.sessionStorage ?? NO_STORAGE),
-  }),
+  persist(
+    (): DemoState => ({
+      clockOffsetMs: 0,
+      isOffline: false,
+      isPanelHidden: false,
+      notificationPermission: 'undetermined',
+    }),
+    {
+      name: 'demo',
+      storage: createJSONStorage(() => globalThis.sessionStorage ?? NO_STORAGE),
+    },
+  ),
 );
 
 /** Counts the sign-in codes that this phone has asked for, so the panel knows when to fetch the latest. */

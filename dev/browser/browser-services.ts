@@ -6,6 +6,7 @@ import { createPortableServices } from '@/adapters/portable-services';
 import { textSharing } from '@/adapters/text-sharing';
 import { unavailableBilling } from '@/adapters/unavailable-billing';
 import { urlOpener } from '@/adapters/url-opener';
+import { demoState } from '@/dev/demo-state';
 import { FakeDeviceLock } from '@/dev/fakes/fake-device-lock';
 import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
 import type { Services } from '@/lib/services';
@@ -25,6 +26,14 @@ const networkMonitor: NetworkMonitor = {
   },
 };
 
+/** Remembers the permission across reloads, as a phone does across restarts. */
+function createBrowserNotifier(): RecordingNotifier {
+  const notifier = new RecordingNotifier();
+  notifier.setPermission(demoState.getState().notificationPermission);
+  notifier.subscribeToPermission((notificationPermission) => demoState.setState({ notificationPermission }));
+  return notifier;
+}
+
 export function createBrowserServices(apiUrl: string): Services {
   const records = createStore('pebblestep-records', 'values');
   const secrets = createStore('pebblestep-secrets', 'values');
@@ -37,7 +46,7 @@ export function createBrowserServices(apiUrl: string): Services {
     fileSharing: browserFileSharing,
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     networkMonitor,
-    notifier: new RecordingNotifier(),
+    notifier: createBrowserNotifier(),
     pdfSharing: browserPdfSharing,
     recordStorage: {
       getItem: async (key) => (await get<string>(key, records)) ?? null,

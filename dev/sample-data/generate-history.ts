@@ -44,7 +44,7 @@ const SAMPLE_MEMBER_MIX: ActivityMix = {
   moodsPerDay: 1.7,
   tasksPerDay: 0.5,
   focusSessionsPerDay: 0.8,
-  journalExchangesPerDay: 0.15,
+  journalExchangesPerDay: 0.2,
 };
 
 function getTimestamp(date: IsoDate, time: TimeOfDay, minuteOffset = 0): string {
@@ -65,7 +65,7 @@ function generateMoodEntries(random: SeededRandom, date: IsoDate, moodsPerDay: n
       isWeekend(date) ? [3, 4, 4, 5] : [1, 2, 2, 3, 3, 3, 3, 4, 4, 4, 5],
     );
     const tag = random.pickItem(MOOD_TAGS);
-    const note = random.getFraction() < 0.3 ? random.pickItem(SAMPLE_MOOD_NOTES[score]) : '';
+    const note = random.getFraction() < 0.3 ? random.pickNextItem(SAMPLE_MOOD_NOTES[score]) : '';
     const content = {
       ...EMPTY_MOOD_DETAILS,
       score,
@@ -97,7 +97,7 @@ function generateDoneTask(random: SeededRandom, date: IsoDate): RecordDraft {
     type: 'task',
     id: random.generateUuid(),
     deleted: false,
-    title: random.pickItem(SAMPLE_DONE_TASK_TITLES),
+    title: random.pickNextItem(SAMPLE_DONE_TASK_TITLES),
     steps: [],
     createdAt: getTimestamp(date, '09:00'),
     dueDate: null,
@@ -147,7 +147,7 @@ function generateFocusSession(random: SeededRandom, date: IsoDate): RecordDraft 
 function generateJournalSession(random: SeededRandom, date: IsoDate, exchangeCount: number): RecordDraft[] {
   if (exchangeCount === 0) return [];
   const sessionId = random.generateUuid();
-  const topics = Array.from({ length: exchangeCount }, () => random.pickItem(SAMPLE_JOURNAL_TOPICS));
+  const topics = Array.from({ length: exchangeCount }, () => random.pickNextItem(SAMPLE_JOURNAL_TOPICS));
   const messages = topics
     .flatMap(({ userText, aiText }) => [userText, aiText])
     .map((text, index): RecordDraft => ({

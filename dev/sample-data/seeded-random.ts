@@ -5,16 +5,24 @@ export interface SeededRandom {
   /** From 0 inclusive to 1 exclusive. */
   getFraction(): number;
   pickItem<Item>(items: readonly Item[]): Item;
+  /** Goes through `items` in turn, so that neighbours in a list differ. */
+  pickNextItem<Item>(items: readonly Item[]): Item;
   generateUuid(): string;
 }
 
 export function createSeededRandom(seed: number | string): SeededRandom {
+  const nextIndexes = new Map<readonly unknown[], number>();
   let callCount = 0;
   const getUint32 = (): number => hashString(`${(callCount += 1)}/${seed}`);
   return {
     getFraction: () => getUint32() / 2 ** 32,
     pickItem: <Item>(items: readonly Item[]) =>
       items[Math.floor((getUint32() / 2 ** 32) * items.length)] as Item,
+    pickNextItem<Item>(items: readonly Item[]) {
+      const index = nextIndexes.get(items) ?? 0;
+      nextIndexes.set(items, (index + 1) % items.length);
+      return items[index] as Item;
+    },
     generateUuid: () =>
       Array.from({ length: 4 }, () => getUint32().toString(16).padStart(8, '0'))
         .join('')
