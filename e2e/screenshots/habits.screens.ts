@@ -87,14 +87,14 @@ test('fresh start, rest day, not due and paused', async ({ page }) => {
   await captureState(page, 'habits/month-longest-name');
 });
 
-test('a reminder answered from the Demo panel', async ({ page }) => {
-  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0, isPanelHidden: false });
+test('a habit ticked from its reminder', async ({ page }) => {
+  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
+  await page.evaluate(() => demo.services.notifier.setPermission('granted'));
   await saveRecords(page, [buildHabit({ reminderTime: '12:30', showsNameInReminder: true })]);
-  await pressButton(page, /Demo/);
-  await page.getByRole('radio', { name: 'Allowed' }).click();
-  await page.getByText('Show all 14').scrollIntoViewIfNeeded();
-  await captureState(page, 'habits/demo-notifications');
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).first().click();
-  await pressButton(page, 'Close');
+  await page.evaluate(async () => {
+    await demo.getMember().reminders.reconcileReminders();
+    const [notification] = await demo.services.notifier.listScheduledNotifications();
+    demo.services.notifier.simulateResponse({ action: 'done', notification });
+  });
   await captureState(page, 'habits/done-from-reminder');
 });

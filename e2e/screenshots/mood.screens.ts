@@ -13,6 +13,8 @@ test('a first check-in', async ({ page }) => {
   await page.getByRole('radio', { name: 'Good' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Slept through for once. Coffee on the balcony.');
   await pressButton(page, 'Save');
+  await page.getByText(/^New badge/).waitFor();
+  await page.getByText(/^New badge/).waitFor({ state: 'hidden' });
   await captureState(page, 'mood/history-one-point');
   await pressButton(page, /^Today · morning/);
   await captureState(page, 'mood/edit');
@@ -23,6 +25,8 @@ test('a first check-in', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('A long and winding thought. '.repeat(10));
   await captureState(page, 'mood/feelings-and-note-limit', { extraHeight: 320 });
   await pressButton(page, 'Today');
+  await captureState(page, 'mood/day-picker');
+  await page.getByRole('radio', { name: 'Yesterday' }).click();
   await captureState(page, 'mood/back-fill');
 });
 

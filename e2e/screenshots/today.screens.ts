@@ -10,6 +10,11 @@ test('an ordinary day', async ({ page }) => {
   await captureState(page, 'today/slot-logged', { extraHeight: 600 });
 });
 
+test('the longest greeting and date', async ({ page }) => {
+  await openAsMember(page, { now: '2027-09-29T13:00', dayCount: 0 });
+  await captureState(page, 'today/afternoon');
+});
+
 test('a new member', async ({ page }) => {
   await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
   await captureState(page, 'today/empty', { extraHeight: 160 });
@@ -31,6 +36,7 @@ test('a full day', async ({ page }) => {
   );
   await page.getByRole('radio', { name: 'Great' }).click();
   await pressButton(page, 'Done');
+  await page.getByText(/^New badge/).waitFor({ state: 'hidden' });
   await captureState(page, 'today/15-wins-all-done');
 });
 
