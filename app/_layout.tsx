@@ -1,10 +1,12 @@
 /** The root stack. Learn and the Consultation Desk have no guard, so they are always reachable. */
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { CrashScreen } from '@/components/app/CrashScreen';
 import { useAppFonts } from '@/components/app/use-app-fonts';
 import { useSessionState } from '@/components/hooks/use-app-stores';
+import { useNavigationTheme } from '@/components/navigation/use-navigation-theme';
 import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { useStartRoute } from '@/components/navigation/use-start-route';
 import { useTheme } from '@/components/ui/theme';
@@ -15,6 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
   const { colorScheme } = useTheme();
+  const navigationTheme = useNavigationTheme();
   const stackOptions = useStackOptions();
   const { status } = useSessionState();
   const startRoute = useStartRoute();
@@ -26,11 +29,12 @@ export default function RootLayout(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={startRoute === '/'}>
           <Stack.Screen name="(member)" />
+          <Stack.Screen name="safety-plan" />
         </Stack.Protected>
         <Stack.Protected guard={startRoute === '/welcome'}>
           <Stack.Screen name="(onboarding)" />
@@ -48,6 +52,6 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="storage-error" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }

@@ -30,5 +30,22 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/**
+ * Text follows the system size up to these factors. Whatever does not scroll has a lower limit, because
+ * it takes its height from the content.
+ */
+export const MAX_FONT_SCALE = { content: 2, footer: 1.5, bar: 1.3 } as const;
+
+/** As in the platforms' own type scales, large styles grow less, so a long word still fits a line. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  timer: 1.1,
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  section: 1.8,
+  button: 1.8,
+  reading: 1.9,
+};
+
 export const PRESSED_SCALE = 0.96;
 export const DURATION_MS = { press: 80, card: 220, sheetIn: 320, sheetOut: 220, celebration: 400 } as const;

@@ -2,10 +2,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppLockGate } from '@/components/app-lock/AppLockGate';
+import { MemberProvider } from '@/components/app/MemberProvider';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
-import { useSessionState } from '@/components/hooks/use-app-stores';
-import { MemberContext, useLocalSetting } from '@/components/hooks/use-member';
+import { useLocalSetting } from '@/components/hooks/use-member';
 import { useStackOptions } from '@/components/navigation/use-stack-options';
 import { NotificationResponder } from '@/components/reminders/NotificationResponder';
 import { IS_REMINDER_SETUP_PENDING } from '@/store/session-store';
@@ -26,13 +25,11 @@ const FORM_ROUTE_NAMES = [
 
 function MemberStack(): ReactNode {
   const stackOptions = useStackOptions();
+  const formOptions = useStackOptions('slide_from_bottom');
   const [isReminderSetupPending] = useLocalSetting(IS_REMINDER_SETUP_PENDING);
   return (
     <Stack
-      screenOptions={({ route }) => ({
-        ...stackOptions,
-        animation: FORM_ROUTE_NAMES.includes(route.name) ? 'slide_from_bottom' : 'default',
-      })}
+      screenOptions={({ route }) => (FORM_ROUTE_NAMES.includes(route.name) ? formOptions : stackOptions)}
     >
       <Stack.Protected guard={!isReminderSetupPending}>
         <Stack.Screen name="(tabs)" />
@@ -40,20 +37,18 @@ function MemberStack(): ReactNode {
       <Stack.Protected guard={isReminderSetupPending}>
         <Stack.Screen name="reminder-setup" />
       </Stack.Protected>
+      {/* On iOS 26 the back swipe starts anywhere, where it would compete with closing a swiped row. */}
+      <Stack.Screen name="task/completed" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }
 
 export default function MemberLayout(): ReactNode {
-  const session = useSessionState();
-  if (session.status !== 'ready') return null;
   return (
-    <MemberContext value={session.member}>
-      <AppLockGate>
-        <MemberStack />
-        <BadgeCelebration />
-        <NotificationResponder />
-      </AppLockGate>
-    </MemberContext>
+    <MemberProvider>
+      <MemberStack />
+      <BadgeCelebration />
+      <NotificationResponder />
+    </MemberProvider>
   );
 }

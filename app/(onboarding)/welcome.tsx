@@ -23,7 +23,7 @@ export default function WelcomeScreen(): ReactNode {
     <Screen hasBackdrop>
       <WelcomeIllustration />
       <View style={styles.intro}>
-        <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="display" isCentered>
           {COMMON_STRINGS.appName}
         </AppText>
         <AppText variant="reading" color="onSurfaceVariant" isCentered>

@@ -7,9 +7,8 @@ import { SearchResults } from '@/components/learn/SearchResults';
 import { HelpButton } from '@/components/navigation/HelpButton';
 import { TopBar } from '@/components/navigation/TopBar';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 import { LEARN_STRINGS as STRINGS } from '@/constants/strings/learn';
 
 const MAX_QUERY_LENGTH = 100;
@@ -19,28 +18,7 @@ export default function LearnScreen(): ReactNode {
   const [query, setQuery] = useState('');
   return (
     <Screen header={<TopBar title={STRINGS.title} trailing={<HelpButton />} />}>
-      <TextField
-        label={STRINGS.search}
-        isLabelHidden
-        placeholder={STRINGS.search}
-        shape="pill"
-        leadingIcon="search-outline"
-        returnKeyType="search"
-        autoCapitalize="none"
-        maxLength={MAX_QUERY_LENGTH}
-        value={query}
-        onChangeText={setQuery}
-        trailing={
-          query !== '' && (
-            <RoundButton
-              icon="close-circle"
-              label={STRINGS.clearSearch}
-              variant="plain"
-              onPress={() => setQuery('')}
-            />
-          )
-        }
-      />
+      <SearchField label={STRINGS.search} maxLength={MAX_QUERY_LENGTH} query={query} onChange={setQuery} />
       {query.trim() === '' ? (
         <ArticleCatalogue isSupporter={audience === 'supporter'} />
       ) : (

@@ -1,6 +1,7 @@
 /** Chooses the palette from the member's preferences, their plan and the system's colour scheme. */
-import { type PropsWithChildren, type ReactNode, useMemo, useSyncExternalStore } from 'react';
-import { useColorScheme } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { useDeviceState, useSessionState } from '@/components/hooks/use-app-stores';
@@ -39,5 +40,15 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
     () => ({ colors: PALETTES[themeName][colorScheme], colorScheme }),
     [themeName, colorScheme],
   );
+
+  // System dialogs and the keyboard follow the native scheme. react-native-web has no `setColorScheme`.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

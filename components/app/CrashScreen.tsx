@@ -8,7 +8,7 @@ import { HotlineDirectory } from '@/components/help/HotlineDirectory';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { PebbleStack } from '@/components/ui/PebbleStack';
-import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
+import { useListContentStyle } from '@/components/ui/Screen';
 import { createThemedStyles } from '@/components/ui/theme';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { HELP_STRINGS } from '@/constants/strings/help';
@@ -17,9 +17,10 @@ import { CARD_GAP } from '@/constants/tokens';
 /** Does not use `Screen` or a link, because the navigator is unmounted after an error. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const styles = useStyles();
+  const listContentStyle = useListContentStyle();
   return (
-    <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <ScrollView contentContainerStyle={[listContentStyle, styles.content]}>
         <IllustratedMessage
           {...HELP_STRINGS.crash}
           illustration={<PebbleStack layerCount={0} face="calm" width={130} />}
@@ -33,5 +34,5 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { ...LIST_CONTENT_STYLE, gap: CARD_GAP },
+  content: { gap: CARD_GAP },
 }));

@@ -2,7 +2,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { FieldFooter } from '@/components/ui/FieldFooter';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { APPOINTMENT_STRINGS } from '@/constants/strings/appointment';
@@ -17,16 +17,7 @@ interface QuestionsFieldProps {
 
 export function QuestionsField({ text, onChange, ref }: QuestionsFieldProps): ReactNode {
   const length = countCodePoints(text);
-  const footer = (
-    <>
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
-        {APPOINTMENT_STRINGS.questionsHint}
-      </AppText>
-      <AppText variant="caption" color={length >= MAX_QUESTIONS_LENGTH ? 'warning' : 'onSurfaceVariant'}>
-        {length}/{MAX_QUESTIONS_LENGTH}
-      </AppText>
-    </>
-  );
+
   return (
     <>
       <SectionHeader title={APPOINTMENT_STRINGS.questions} />
@@ -38,7 +29,13 @@ export function QuestionsField({ text, onChange, ref }: QuestionsFieldProps): Re
         value={text}
         onChangeText={onChange}
         errorMessage={validateQuestions(text)}
-        footer={footer}
+        footer={
+          <FieldFooter
+            hint={APPOINTMENT_STRINGS.questionsHint}
+            length={length}
+            maxLength={MAX_QUESTIONS_LENGTH}
+          />
+        }
         multiline
         style={styles.input}
       />

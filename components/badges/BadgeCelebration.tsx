@@ -10,20 +10,19 @@ import { AppText } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { BADGE_STRINGS, BADGE_TEXT } from '@/constants/strings/badges';
-import { DURATION_MS, RADIUS, SPACING } from '@/constants/tokens';
+import { DURATION_MS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
 import type { BadgeCode } from '@/lib/badges/badges';
 
 import { BadgeIcon } from './BadgeIcon';
 
-/** The height of `TabHeader`, the tallest header, whose text grows up to `MAX_HEADER_FONT_SCALE`. */
+/** The height of `TabHeader`, the tallest header, whose text grows up to `MAX_FONT_SCALE.bar`. */
 const HEADER_HEIGHT = 74;
-const MAX_HEADER_FONT_SCALE = 1.5;
 
 function CelebrationCard({ code }: { code: BadgeCode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const top = insets.top + HEADER_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_HEADER_FONT_SCALE);
+  const top = insets.top + HEADER_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE.bar);
   const title = BADGE_STRINGS.formatCelebration(BADGE_TEXT[code].title);
   useAnnouncement(title);
 
@@ -35,10 +34,10 @@ function CelebrationCard({ code }: { code: BadgeCode }): ReactNode {
     >
       <BadgeIcon code={code} width={52} />
       <View accessible role="status" style={styles.text}>
-        <AppText variant="bodyStrong" color="onInverseSurface">
+        <AppText variant="bodyStrong" color="onInverseSurface" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           {title}
         </AppText>
-        <AppText variant="caption" color="onInverseSurface">
+        <AppText variant="caption" color="onInverseSurface" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           {BADGE_TEXT[code].achievement}
         </AppText>
       </View>

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { CALENDAR_STRINGS } from '@/constants/strings/calendar';
 import { SPACING } from '@/constants/tokens';
 import { buildDaySchedule } from '@/lib/calendar/day-schedule';
@@ -24,7 +25,9 @@ function EmptySchedule({ icon, message }: { icon: IconName; message: string }): 
     <>
       <SectionHeader title={STRINGS.title} />
       <Card style={styles.emptyCard}>
-        <IconTile icon={icon} />
+        <HiddenAtLargeText>
+          <IconTile icon={icon} />
+        </HiddenAtLargeText>
         <AppText color="onSurfaceVariant" style={styles.message}>
           {message}
         </AppText>

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { Sheet } from '@/components/ui/Sheet';
-import { COMMON_STRINGS } from '@/constants/strings/common';
+import { COMMON_STRINGS, formatNumber } from '@/constants/strings/common';
 import { IMPORT_STRINGS } from '@/constants/strings/export';
 import { SPACING } from '@/constants/tokens';
 import { formatIsoDate } from '@/lib/app-date';
@@ -54,7 +54,7 @@ export function ImportPreviewSheet({
         {recordsByType.map(([type, records]) => (
           <View key={type} accessible style={styles.row}>
             <AppText style={styles.typeName}>{IMPORT_STRINGS.recordTypes[type]}</AppText>
-            <AppText variant="bodyStrong">{records.length}</AppText>
+            <AppText variant="bodyStrong">{formatNumber(records.length)}</AppText>
           </View>
         ))}
       </Card>

@@ -8,6 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Icon } from '@/components/ui/Icon';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
+import { useChangeAnnouncement } from '@/components/ui/use-announcement';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { SPACING } from '@/constants/tokens';
@@ -23,24 +25,31 @@ const STRINGS = TODAY_STRINGS.firstStep;
 export function FirstStepCard(): ReactNode {
   const member = useMember();
   const plan = useDayPlan();
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const step = getFirstStep(member.userId, plan);
   const remainingSwapCount = MAX_SWAP_COUNT - plan.swapsUsed;
+  useChangeAnnouncement(step.text);
 
   return (
     <FeatureCard>
       <View style={styles.header}>
-        <AppText role="heading" variant="captionStrong" color="onFeature" style={styles.fill}>
+        <AppText role="heading" variant="captionStrong" color="onFeature" style={styles.title}>
           {plan.firstStepDone ? STRINGS.doneTitle : STRINGS.title}
         </AppText>
         {!plan.firstStepDone && <StepCountdown step={step} date={plan.date} />}
       </View>
-      <AppText aria-live="polite" variant="heading" color="onFeature">
+      <AppText variant="heading" color="onFeature">
         {step.text}
       </AppText>
       {plan.firstStepDone ? (
         <View style={styles.result}>
-          <Icon name="checkmark-circle" size={28} color="onFeature" />
-          <AppText variant="bodyStrong" color="onFeature" style={styles.fill}>
+          {!hasLargeText && <Icon name="checkmark-circle" size={28} color="onFeature" />}
+          <AppText
+            variant="bodyStrong"
+            color="onFeature"
+            style={hasLargeText ? styles.fullWidthReward : styles.reward}
+          >
             {STRINGS.formatReward(POINTS_BY_ACTION.firstStep)}
           </AppText>
           <Button
@@ -61,7 +70,7 @@ export function FirstStepCard(): ReactNode {
           />
           <Button
             label={STRINGS.formatSwap(remainingSwapCount)}
-            icon="shuffle"
+            icon={isNarrowScreen ? undefined : 'shuffle'}
             variant="onFeatureTonal"
             isCompact
             disabled={remainingSwapCount === 0}
@@ -74,7 +83,16 @@ export function FirstStepCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 28, flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.sm },
-  result: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  fill: { flex: 1 },
+  header: {
+    minHeight: 28,
+    rowGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: -SPACING.sm,
+  },
+  result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  reward: { flex: 1 },
+  fullWidthReward: { width: '100%' },
 });

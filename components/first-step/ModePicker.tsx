@@ -1,6 +1,7 @@
 /** The scrolling row of day modes. It keeps the selected one in view. */
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useMember } from '@/components/hooks/use-member';
 import { Chip } from '@/components/ui/Chip';
@@ -26,13 +27,17 @@ const LEADING_PEEK_WIDTH = 72;
 export function ModePicker(): ReactNode {
   const member = useMember();
   const selectedMode = useDayPlan().mode;
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<DayMode, number>>>({});
   const selectedOffset = offsets[selectedMode] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - LEADING_PEEK_WIDTH) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - LEADING_PEEK_WIDTH),
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, selectedOffset]);
 
   return (
     <ScrollView

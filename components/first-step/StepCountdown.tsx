@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/components/ui/theme';
+import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
 import type { IsoDate } from '@/lib/app-date';
@@ -58,11 +59,12 @@ function RunningCountdown({ endsAtMs, onStop }: { endsAtMs: number; onStop(): vo
   }, [clock, endsAtMs, haptics, hasEnded, screenWakeLock]);
 
   const text = hasEnded ? STRINGS.countdownEnded : formatCountdown(remainingSeconds);
+  const spokenText = hasEnded ? text : FOCUS_STRINGS.formatTimeLeft(remainingSeconds);
   return (
     <TimePill
       icon={hasEnded ? 'sparkles' : 'stop-circle-outline'}
       text={text}
-      label={`${text}. ${STRINGS.stopCountdown}`}
+      label={`${spokenText}. ${STRINGS.stopCountdown}`}
       onPress={onStop}
     />
   );

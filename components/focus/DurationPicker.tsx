@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useChangeAnnouncement } from '@/components/ui/use-announcement';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { SPACING } from '@/constants/tokens';
 
@@ -20,6 +21,7 @@ interface DurationPickerProps {
 }
 
 export function DurationPicker({ label, minutes, range, presets, onChange }: DurationPickerProps): ReactNode {
+  useChangeAnnouncement(STRINGS.formatMinutes(minutes));
   return (
     <Card>
       <View style={styles.header}>
@@ -34,7 +36,7 @@ export function DurationPicker({ label, minutes, range, presets, onChange }: Dur
             disabled={minutes <= range.min}
             onPress={() => onChange(minutes - 1)}
           />
-          <AppText aria-live="polite" variant="heading" isCentered style={styles.value}>
+          <AppText variant="heading" isCentered style={styles.value}>
             {STRINGS.formatMinutes(minutes)}
           </AppText>
           <RoundButton

@@ -38,10 +38,11 @@ export function LinkedTaskPicker(): ReactNode {
         icon="checkmark-circle-outline"
         iconColor="primary"
         trailingIcon="chevron-down"
+        maxLineCount={2}
         onPress={() => setIsOpen(true)}
       />
       {stepText ? (
-        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        <AppText variant="caption" color="onSurfaceVariant" isCentered numberOfLines={2}>
           {stepText}
         </AppText>
       ) : null}

@@ -6,6 +6,7 @@ import { useMember } from '@/components/hooks/use-member';
 import { useTitleDraft } from '@/components/tasks/use-title-draft';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
 import { createTask } from '@/store/task-actions';
@@ -15,6 +16,7 @@ const STRINGS = FOCUS_STRINGS.quickTask;
 
 export function QuickTaskInput(): ReactNode {
   const member = useMember();
+  const hasLargeText = useHasLargeText();
   const { fieldProps, submitTitle } = useTitleDraft(getNewTaskDraftSetting('focus'), async (title) => {
     if (!(await createTask(member, title))) return false;
     member.toasts.showToast({ message: STRINGS.added });
@@ -27,7 +29,7 @@ export function QuickTaskInput(): ReactNode {
       {...fieldProps}
       label={STRINGS.label}
       isLabelHidden
-      placeholder={STRINGS.label}
+      placeholder={hasLargeText ? STRINGS.shortLabel : STRINGS.label}
       shape="pill"
       leadingIcon="bulb-outline"
       submitBehavior="submit"

@@ -29,7 +29,6 @@ function Clock({ seconds, scale }: { seconds: number; scale: number }): ReactNod
       role="timer"
       aria-label={FOCUS_STRINGS.formatTimeLeft(seconds)}
       variant="timer"
-      maxFontSizeMultiplier={1.1}
       style={[styles.clock, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }]}
     >
       {formatCountdown(seconds)}

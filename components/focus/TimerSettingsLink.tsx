@@ -6,6 +6,7 @@ import { useIsPremium } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TextLink } from '@/components/ui/TextLink';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { SPACING } from '@/constants/tokens';
 
@@ -20,7 +21,9 @@ export function TimerSettingsLink(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.row}>
-      <Icon name={isPremium ? 'options-outline' : 'lock-closed-outline'} size={16} />
+      <HiddenAtLargeText>
+        <Icon name={isPremium ? 'options-outline' : 'lock-closed-outline'} size={16} />
+      </HiddenAtLargeText>
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {STRINGS.formatSummary(focusMinutes, breakMinutes)}
       </AppText>

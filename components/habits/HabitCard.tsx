@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { HABIT_STRINGS } from '@/constants/strings/habits';
 import { SPACING } from '@/constants/tokens';
 import { type HabitDayStatus, isDueStatus } from '@/lib/habits/schedule';
@@ -58,7 +59,9 @@ export const HabitCard = memo(function HabitCard({ habit, recentDays }: HabitCar
         onPress={isDue ? toggleCheck : () => router.navigate(`/habit/${habit.id}`)}
         style={styles.mainRow}
       >
-        <HabitTile icon={habit.icon} size={46} />
+        <HiddenAtLargeText>
+          <HabitTile icon={habit.icon} size={46} />
+        </HiddenAtLargeText>
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="bodyStrong" style={styles.name}>

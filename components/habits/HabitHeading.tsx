@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useDateFormatter } from '@/components/hooks/use-app-stores';
 import { AppText } from '@/components/ui/AppText';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { HABIT_STRINGS } from '@/constants/strings/habits';
 import type { DateFormatter } from '@/lib/date-formatter';
 import { ALL_WEEKDAYS } from '@/lib/habits/schedule';
@@ -24,12 +25,13 @@ function formatSchedule({ archived, reminderTime, weekdays }: Habit, formatter: 
 
 export function HabitHeading({ habit }: { habit: Habit }): ReactNode {
   const formatter = useDateFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
-      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.2}>
+      <AppText role="heading" variant={isNarrowScreen ? 'section' : 'heading'}>
         {habit.name}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" color="onSurfaceVariant">
         {formatSchedule(habit, formatter)}
       </AppText>
     </>

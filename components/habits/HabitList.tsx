@@ -9,7 +9,7 @@ import { NotificationPermissionNotice } from '@/components/reminders/Notificatio
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { PebbleStack } from '@/components/ui/PebbleStack';
-import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
+import { useListContentStyle } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { HABIT_STRINGS } from '@/constants/strings/habits';
 import { CARD_GAP } from '@/constants/tokens';
@@ -85,12 +85,13 @@ export function HabitList({ habits }: { habits: readonly Habit[] }): ReactNode {
   const today = useDeviceState((state) => state.appDate);
   const checks = useRecords(({ habitCheck }) => habitCheck);
   const hasReminders = useRecords(({ habit }) => hasHabitReminders(habit));
+  const listContentStyle = useListContentStyle();
   const recentDays = useRecentDays();
   return (
     <SectionList<Habit, HabitSection>
       sections={listSections(habits, checks, today)}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={listContentStyle}
       ListHeaderComponent={hasReminders ? <NotificationPermissionNotice style={styles.row} /> : null}
       ListFooterComponent={<ListFooter habits={habits} />}
       renderSectionHeader={({ section: { key } }) =>

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 
 import { useDeviceState } from '@/components/hooks/use-app-stores';
 import { useMember } from '@/components/hooks/use-member';
-import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -59,10 +58,9 @@ export function HabitMenu({ habit, placement, onDeleted }: HabitMenuProps): Reac
   const member = useMember();
   const today = useDeviceState((state) => state.appDate);
   const { status } = useHabitDay(habit, today);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
-    setOpenSheet(null);
     if (await deleteHabit(member, habit)) onDeleted?.();
   }
 
@@ -83,7 +81,13 @@ export function HabitMenu({ habit, placement, onDeleted }: HabitMenuProps): Reac
       label: COMMON_STRINGS.delete,
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => setOpenSheet('deletion'),
+      confirmation: {
+        title: STRINGS.deleteTitle,
+        message: STRINGS.formatDeleteMessage(habit.name),
+        confirmLabel: STRINGS.deleteConfirm,
+        cancelLabel: STRINGS.deleteCancel,
+      },
+      onPress: confirmDeletion,
     },
   ];
 
@@ -93,24 +97,9 @@ export function HabitMenu({ habit, placement, onDeleted }: HabitMenuProps): Reac
         icon="ellipsis-horizontal"
         label={STRINGS.formatLabel(habit.name)}
         variant={placement === 'card' ? 'plain' : 'surface'}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      <MenuSheet
-        isOpen={openSheet === 'menu'}
-        title={habit.name}
-        items={items}
-        onClose={() => setOpenSheet(null)}
-      />
-      <ConfirmationSheet
-        isOpen={openSheet === 'deletion'}
-        isDestructive
-        title={STRINGS.deleteTitle}
-        message={STRINGS.formatDeleteMessage(habit.name)}
-        confirmLabel={STRINGS.deleteConfirm}
-        cancelLabel={STRINGS.deleteCancel}
-        onConfirm={confirmDeletion}
-        onClose={() => setOpenSheet(null)}
-      />
+      <MenuSheet isOpen={isOpen} title={habit.name} items={items} onClose={() => setIsOpen(false)} />
     </>
   );
 }

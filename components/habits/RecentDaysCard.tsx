@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
-import { useDayName } from '@/components/mood/use-day-name';
+import { useDayName } from '@/components/hooks/use-day-name';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,8 +1,9 @@
-/** A habit's last seven days. A tap checks today or one of the three days before it. */
+/** A habit's most recent days. A tap checks today or one of the three days before it. */
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { HABIT_STRINGS } from '@/constants/strings/habits';
 import { MIN_TOUCH_TARGET } from '@/constants/tokens';
 import { isDueStatus } from '@/lib/habits/schedule';
@@ -11,6 +12,9 @@ import type { Habit } from '@/lib/records/types';
 import { DayMarker } from './DayMarker';
 import { useHabitDay } from './use-habit-day';
 import type { RecentDay } from './use-recent-days';
+
+/** A narrow screen has room for this many touch targets. */
+const NARROW_DAY_COUNT = 5;
 
 const DayCell = memo(function DayCell({ habit, day }: { habit: Habit; day: RecentDay }): ReactNode {
   const { status, toggleCheck } = useHabitDay(habit, day.date);
@@ -46,9 +50,10 @@ const DayCell = memo(function DayCell({ habit, day }: { habit: Habit; day: Recen
 });
 
 export function WeekStrip({ habit, days }: { habit: Habit; days: RecentDay[] }): ReactNode {
+  const shownDays = useIsNarrowScreen() ? days.slice(-NARROW_DAY_COUNT) : days;
   return (
     <View style={styles.strip}>
-      {days.map((day) => (
+      {shownDays.map((day) => (
         <DayCell key={day.date} habit={habit} day={day} />
       ))}
     </View>
@@ -58,6 +63,6 @@ export function WeekStrip({ habit, days }: { habit: Habit; days: RecentDay[] }):
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row' },
   cell: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  // On a narrow phone, the days that cannot be tapped give up their width.
+  // Where seven targets do not fit, the days that cannot be tapped give up their width.
   editableCell: { minWidth: MIN_TOUCH_TARGET },
 });

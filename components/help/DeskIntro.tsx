@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Pebble } from '@/components/ui/Pebble';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { SPACING } from '@/constants/tokens';
 
@@ -12,11 +13,11 @@ const STRINGS = HELP_STRINGS.desk;
 export function DeskIntro(): ReactNode {
   return (
     <View style={styles.row}>
-      <Pebble gradient="mood1" face="calm" width={76} />
+      <HiddenAtLargeText>
+        <Pebble gradient="mood1" face="calm" width={76} />
+      </HiddenAtLargeText>
       <View style={styles.text}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
-          {STRINGS.heading}
-        </AppText>
+        <AppText variant="heading">{STRINGS.heading}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
           {STRINGS.offlineHint}
         </AppText>

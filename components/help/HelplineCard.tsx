@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { HELP_STRINGS } from '@/constants/strings/help';
 import { SPACING } from '@/constants/tokens';
 import { type Hotline, type HotlineRegion, listEmergencyLines } from '@/lib/help/hotlines';
@@ -26,13 +27,15 @@ export function HelplineCard({
   findHotline,
   children,
 }: HelplineCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const hasIcon = !useIsNarrowScreen() && !hasLargeText;
   const region = useHotlineRegion();
   const hotline = region && findHotline(region);
   const emergencyNumber = region && listEmergencyLines(region)[0]?.phone;
   return (
     <Card tone="support" style={styles.card}>
       <View style={styles.header}>
-        <Icon name="help-buoy" size={22} color="support" />
+        {hasIcon && <Icon name="help-buoy" size={22} color="support" />}
         <AppText role="heading" variant="section" style={styles.title}>
           {title}
         </AppText>

@@ -1,6 +1,5 @@
 /** Names the region whose hotlines are shown, and lets the user change it. */
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAppStores } from '@/components/hooks/use-app-stores';
 import { MenuSheet } from '@/components/ui/MenuSheet';
@@ -29,11 +28,8 @@ export function RegionPicker(): ReactNode {
         aria-label={STRINGS.formatPickerLabel(selectedOption.name)}
         trailingIcon="caret-down"
         onPress={() => setIsOpen(true)}
-        style={styles.link}
       />
       <MenuSheet isOpen={isOpen} title={STRINGS.pickerTitle} items={items} onClose={() => setIsOpen(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { maxWidth: '50%' } });

@@ -4,6 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';
 import { MAX_MESSAGE_LENGTH, parseJournalText } from '@/lib/journal/journal-text';
 import { countCodePoints } from '@/lib/text';
@@ -14,6 +15,7 @@ interface ChatComposerProps {
   text: string;
   isAtLimit: boolean;
   isWaitingForReply: boolean;
+  isCompact: boolean;
   inputRef: Ref<TextInput>;
   onChangeText(text: string): void;
   onSend(): void;
@@ -23,10 +25,12 @@ export function ChatComposer({
   text,
   isAtLimit,
   isWaitingForReply,
+  isCompact,
   inputRef,
   onChangeText,
   onSend,
 }: ChatComposerProps): ReactNode {
+  const placeholder = useHasLargeText() ? STRINGS.input : STRINGS.placeholder;
   const excessLength = countCodePoints(text) - MAX_MESSAGE_LENGTH;
   const canSend = !isAtLimit && !isWaitingForReply && parseJournalText(text, MAX_MESSAGE_LENGTH) !== null;
   return (
@@ -35,7 +39,7 @@ export function ChatComposer({
       label={STRINGS.input}
       isLabelHidden
       shape="pill"
-      placeholder={isAtLimit ? STRINGS.limitPlaceholder : STRINGS.placeholder}
+      placeholder={isAtLimit ? STRINGS.limitPlaceholder : placeholder}
       value={text}
       onChangeText={onChangeText}
       editable={!isAtLimit}
@@ -51,9 +55,9 @@ export function ChatComposer({
           onPress={onSend}
         />
       }
-      style={styles.input}
+      style={isCompact ? styles.compactInput : styles.input}
     />
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 120 } });
+const styles = StyleSheet.create({ input: { maxHeight: 120 }, compactInput: { maxHeight: 76 } });

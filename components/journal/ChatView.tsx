@@ -1,6 +1,14 @@
 /** The Journal tab in chat mode. */
 import { type ReactNode, useRef } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, type TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+} from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { CrisisCard } from '@/components/help/CrisisCard';
@@ -9,6 +17,7 @@ import { useLocalSetting, useMember, useRecords } from '@/components/hooks/use-m
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { Screen } from '@/components/ui/Screen';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { JOURNAL_STRINGS as STRINGS } from '@/constants/strings/journal';
 import { SPACING } from '@/constants/tokens';
 import { findCrisisMessage, findOpenChat } from '@/lib/journal/journal-sessions';
@@ -26,6 +35,9 @@ import { setJournalMode } from './journal-navigation';
 import { useHasCrisisLanguage } from './use-has-crisis-language';
 import { useRemainingMessageCount, useSessionMessages } from './use-journal';
 
+/** A shorter window has too little room for the conversation once the keyboard is open or text is large. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
+
 export function ChatView(): ReactNode {
   const member = useMember();
   const inputRef = useRef<TextInput>(null);
@@ -37,6 +49,9 @@ export function ChatView(): ReactNode {
   const [{ text, pendingMessage }] = useLocalSetting(CHAT_DRAFT);
   const replyError = useStore(member.journal.state, (state) => state.replyError);
   const isCrisisDraft = useHasCrisisLanguage(text);
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   const isWaitingForReply =
     pendingMessage !== null && !storedMessages.some(({ id }) => id === pendingMessage.id);
@@ -44,6 +59,9 @@ export function ChatView(): ReactNode {
   const crisisMessage = isCrisisDraft ? undefined : findCrisisMessage(messages);
   const isAtLimit = remainingCount === 0;
   const error = isOnline ? replyError : 'offline';
+  const isHeaderHidden = isShortWindow && isKeyboardVisible;
+  const isFooterCompact = isShortWindow && (isKeyboardVisible || hasLargeText);
+  const formatSubtitle = hasLargeText ? STRINGS.formatShortRemainingCount : STRINGS.formatRemainingCount;
 
   function startFromPrompt(prompt: string): void {
     member.journal.editDraft(prompt);
@@ -70,6 +88,7 @@ export function ChatView(): ReactNode {
         <LimitNotice hasUpgradeLink={!isCrisisDraft && !crisisMessage} onWriteNote={continueAsNote} />
       )}
       {!isAtLimit && error && <ReplyErrorNotice error={error} onWriteNote={continueAsNote} />}
+      {isFooterCompact && !isKeyboardVisible && <DisclaimerFooter isShort />}
     </>
   );
 
@@ -77,10 +96,12 @@ export function ChatView(): ReactNode {
     <Screen
       isScrollable={false}
       header={
-        <JournalHeader
-          mode="chat"
-          subtitle={remainingCount === null ? undefined : STRINGS.formatRemainingCount(remainingCount)}
-        />
+        !isHeaderHidden && (
+          <JournalHeader
+            mode="chat"
+            subtitle={remainingCount === null ? undefined : formatSubtitle(remainingCount)}
+          />
+        )
       }
       footer={
         <>
@@ -88,15 +109,16 @@ export function ChatView(): ReactNode {
             text={text}
             isAtLimit={isAtLimit}
             isWaitingForReply={isWaitingForReply}
+            isCompact={isFooterCompact}
             inputRef={inputRef}
             onChangeText={member.journal.editDraft}
             onSend={sendMessage}
           />
-          <DisclaimerFooter isShort />
+          {!isFooterCompact && <DisclaimerFooter isShort />}
         </>
       }
     >
-      <ChatBanner chat={chat} isWaitingForReply={isWaitingForReply} />
+      <ChatBanner chat={chat} hasHelpButton={isHeaderHidden} isWaitingForReply={isWaitingForReply} />
       {messages.length > 0 ? (
         <ChatMessageList messages={messages} crisisMessage={crisisMessage}>
           {notices}

@@ -8,7 +8,7 @@ import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
-import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
+import { useListContentStyle } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/tokens';
 import { findCrisisMessage } from '@/lib/journal/journal-sessions';
 import { isLockedRecord } from '@/lib/records/registry';
@@ -20,12 +20,13 @@ import { useSessionMessages } from './use-journal';
 
 export function EntryContent({ session }: { session: JournalSession }): ReactNode {
   const { formatDateWithYear, formatTime } = useDateFormatter();
+  const listContentStyle = useListContentStyle();
   const messages = useSessionMessages(session.id);
   const isChat = session.kind === 'chat';
   return (
     <FlatList
       data={messages}
-      contentContainerStyle={[LIST_CONTENT_STYLE, styles.stack]}
+      contentContainerStyle={[listContentStyle, styles.stack]}
       ListHeaderComponent={
         <View style={styles.stack}>
           <AppText variant="caption" color="onSurfaceVariant" isCentered>

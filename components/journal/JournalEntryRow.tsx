@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { useDateFormatter } from '@/components/hooks/use-app-stores';
-import { useDayName } from '@/components/mood/use-day-name';
+import { useDayName } from '@/components/hooks/use-day-name';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';

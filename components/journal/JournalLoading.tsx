@@ -11,7 +11,8 @@ export function JournalLoading({ header }: { header: ReactNode }): ReactNode {
   return (
     <Screen header={header}>
       <ActivityIndicator
-        aria-label={COMMON_STRINGS.loading}
+        accessible
+        accessibilityLabel={COMMON_STRINGS.loading}
         color={colors.primary}
         style={styles.indicator}
       />

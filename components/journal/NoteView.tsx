@@ -5,12 +5,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CrisisCard } from '@/components/help/CrisisCard';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { useLocalSetting, useMember } from '@/components/hooks/use-member';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
-import { Icon } from '@/components/ui/Icon';
+import { FieldFooter } from '@/components/ui/FieldFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';
 import { MAX_PRIVATE_NOTE_LENGTH } from '@/lib/journal/journal-text';
 import { countCodePoints } from '@/lib/text';
@@ -29,6 +29,7 @@ export function NoteView(): ReactNode {
   const { height } = useWindowDimensions();
   const [text, setText] = useLocalSetting(NOTE_DRAFT);
   const hasCrisisLanguage = useHasCrisisLanguage(text);
+  const isFooterCompact = useHasLargeText() || hasCrisisLanguage;
   const saveAction = useAsyncAction(async () => {
     const sessionId = await saveNote(member);
     if (sessionId) openJournalEntry(sessionId);
@@ -42,7 +43,7 @@ export function NoteView(): ReactNode {
       footer={
         <>
           <Button label={STRINGS.save} disabled={!text.trim() || excessLength > 0} onPress={saveAction.run} />
-          <DisclaimerFooter isShort />
+          {!isFooterCompact && <DisclaimerFooter isShort />}
         </>
       }
     >
@@ -55,19 +56,17 @@ export function NoteView(): ReactNode {
         multiline
         errorMessage={excessLength > 0 ? STRINGS.formatTooLong(excessLength) : null}
         footer={
-          <>
-            <Icon name="lock-closed-outline" size={15} />
-            <AppText variant="caption" color="onSurfaceVariant" style={styles.privacy}>
-              {STRINGS.privacy}
-            </AppText>
-            <AppText variant="caption" color={excessLength >= 0 ? 'warning' : 'onSurfaceVariant'}>
-              {length}/{MAX_PRIVATE_NOTE_LENGTH}
-            </AppText>
-          </>
+          <FieldFooter
+            icon="lock-closed-outline"
+            hint={STRINGS.privacy}
+            length={length}
+            maxLength={MAX_PRIVATE_NOTE_LENGTH}
+          />
         }
         style={{ height: height * INPUT_HEIGHT_RATIOS[hasCrisisLanguage ? 'withCrisisCard' : 'default'] }}
       />
       {hasCrisisLanguage && <CrisisCard />}
+      {isFooterCompact && <DisclaimerFooter isShort />}
     </Screen>
   );
 }

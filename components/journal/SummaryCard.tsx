@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';
 import { SPACING } from '@/constants/tokens';
 import type { JournalSession } from '@/lib/records/types';
@@ -41,7 +42,9 @@ export function SummaryCard({ chat }: { chat: JournalSession }): ReactNode {
   return (
     <Card>
       <View style={styles.header}>
-        <IconTile icon="sparkles-outline" />
+        <HiddenAtLargeText>
+          <IconTile icon="sparkles-outline" />
+        </HiddenAtLargeText>
         <View style={styles.title}>
           <AppText role="heading" variant="section">
             {STRINGS.summary}

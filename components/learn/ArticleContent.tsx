@@ -52,7 +52,7 @@ export function ArticleContent({ article }: { article: Article }): ReactNode {
         <AppText variant="caption" color="onSurfaceVariant">
           {STRINGS.categories[article.category]} · {STRINGS.formatReadingTime(getReadingMinutes(article))}
         </AppText>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
+        <AppText role="heading" variant="title">
           {article.title}
         </AppText>
         <AppText variant="reading" color="onSurfaceVariant">

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 
 import { useDateFormatter } from '@/components/hooks/use-app-stores';
+import { useDayName } from '@/components/hooks/use-day-name';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { useTheme } from '@/components/ui/theme';
 import { MOOD_SCORE_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
@@ -13,8 +14,6 @@ import { buildMoodLine, getDateX, getScoreY } from '@/lib/mood/mood-chart';
 import { listMoodEntriesOnDates, MOOD_SCORES } from '@/lib/mood/mood-entries';
 import type { Collection } from '@/lib/records/collection';
 import type { MoodEntry } from '@/lib/records/types';
-
-import { useDayName } from './use-day-name';
 
 const PLOT_HEIGHT = 220;
 const AXIS_HEIGHT = 20;

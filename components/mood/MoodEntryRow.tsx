@@ -2,12 +2,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDayName } from '@/components/hooks/use-day-name';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeMoodContent } from '@/lib/mood/mood-description';
 import type { MoodEntry } from '@/lib/records/types';
 
 import { MoodEntryFace } from './MoodEntryFace';
-import { useDayName } from './use-day-name';
 
 export function MoodEntryRow({ entry }: { entry: MoodEntry }): ReactNode {
   const getDayName = useDayName();

@@ -2,8 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { FieldFooter } from '@/components/ui/FieldFooter';
 import { TextField } from '@/components/ui/TextField';
 import { MOOD_STRINGS } from '@/constants/strings/mood';
 import { MAX_NOTE_LENGTH } from '@/lib/mood/mood-entries';
@@ -13,17 +12,7 @@ const STRINGS = MOOD_STRINGS.form;
 
 export function MoodNoteField({ note, onChange }: { note: string; onChange(note: string): void }): ReactNode {
   const length = countCodePoints(note);
-  const footer = (
-    <>
-      <Icon name="lock-closed-outline" size={15} />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.privacy}>
-        {STRINGS.notePrivacy}
-      </AppText>
-      <AppText variant="caption" color={length >= MAX_NOTE_LENGTH ? 'warning' : 'onSurfaceVariant'}>
-        {length}/{MAX_NOTE_LENGTH}
-      </AppText>
-    </>
-  );
+
   return (
     <TextField
       label={STRINGS.note}
@@ -32,7 +21,14 @@ export function MoodNoteField({ note, onChange }: { note: string; onChange(note:
       value={note}
       onChangeText={onChange}
       errorMessage={length > MAX_NOTE_LENGTH ? STRINGS.formatNoteTooLong(length - MAX_NOTE_LENGTH) : null}
-      footer={footer}
+      footer={
+        <FieldFooter
+          icon="lock-closed-outline"
+          hint={STRINGS.notePrivacy}
+          length={length}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      }
       multiline
       style={styles.input}
     />

@@ -8,8 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { TextLink } from '@/components/ui/TextLink';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { MOOD_SCORE_LABELS, MOOD_SLOT_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
 import { findMoodEntry, isLowMood } from '@/lib/mood/mood-entries';
@@ -23,8 +25,10 @@ import { useCurrentSlot } from './use-current-slot';
 
 const STRINGS = MOOD_STRINGS.prompt;
 
-function HistoryLink(): ReactNode {
-  return <TextLink label={STRINGS.history} onPress={() => router.navigate('/mood/history')} />;
+function HistoryLink({ isCompact }: { isCompact: boolean }): ReactNode {
+  const props = { label: STRINGS.history, onPress: () => router.navigate('/mood/history') };
+  if (!isCompact) return <TextLink {...props} />;
+  return <RoundButton {...props} icon="stats-chart" variant="tonal" size={34} style={styles.compactLink} />;
 }
 
 function describeEntry({ content }: MoodEntry): string {
@@ -35,6 +39,9 @@ function describeEntry({ content }: MoodEntry): string {
 
 function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
   const member = useMember();
+  const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLow = entry.content !== null && isLowMood(entry.content.score);
   const title = STRINGS.formatTitle(MOOD_SLOT_LABELS[entry.slot]);
   return (
     <Card style={styles.savedCard}>
@@ -44,7 +51,7 @@ function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
           onPress={() => router.navigate('/mood/log')}
           style={[styles.row, styles.fill]}
         >
-          <MoodEntryFace entry={entry} />
+          {!hasLargeText && <MoodEntryFace entry={entry} />}
           <View style={styles.fill}>
             <AppText variant="bodyStrong">
               {title} <Icon name="checkmark-circle" size={16} color="success" />
@@ -54,9 +61,9 @@ function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
             </AppText>
           </View>
         </Touchable>
-        <HistoryLink />
+        <HistoryLink isCompact={hasLargeText || isNarrowScreen || isLow} />
       </View>
-      {entry.content && isLowMood(entry.content.score) && (
+      {isLow && (
         <ChipGroup>
           <Chip
             label={STRINGS.rest}
@@ -74,6 +81,7 @@ function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
 export function MoodPrompt(): ReactNode {
   const member = useMember();
   const currentSlot = useCurrentSlot();
+  const hasLargeText = useHasLargeText();
   const entry = useRecords(({ moodEntry }) => findMoodEntry(moodEntry, currentSlot));
 
   if (entry) return <SavedCheckIn entry={entry} />;
@@ -83,7 +91,7 @@ export function MoodPrompt(): ReactNode {
         <AppText role="heading" variant="section" style={styles.fill}>
           {STRINGS.formatQuestion(currentSlot.slot)}
         </AppText>
-        <HistoryLink />
+        <HistoryLink isCompact={hasLargeText} />
       </View>
       <MoodScorePicker onSelect={(score) => saveMoodEntry(member, currentSlot, { score })} />
     </Card>
@@ -95,4 +103,5 @@ const styles = StyleSheet.create({
   savedCard: { paddingVertical: SPACING.md },
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   fill: { flex: 1 },
+  compactLink: { marginHorizontal: -SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { createThemedStyles } from '@/components/ui/theme';
 import { MOOD_SCORE_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
 import { RADIUS, SPACING } from '@/constants/tokens';
@@ -18,6 +19,7 @@ interface MoodScorePickerProps {
 
 export function MoodScorePicker({ selectedScore, onSelect }: MoodScorePickerProps): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View role="radiogroup" aria-label={MOOD_STRINGS.form.score} style={styles.row}>
       {MOOD_SCORES.map((score) => (
@@ -29,7 +31,7 @@ export function MoodScorePicker({ selectedScore, onSelect }: MoodScorePickerProp
           onPress={() => onSelect(score)}
           style={[styles.option, score === selectedScore && styles.selectedOption]}
         >
-          <MoodFace score={score} width={50} />
+          <MoodFace score={score} width={isNarrowScreen ? 42 : 50} />
           <AppText
             variant="caption"
             color={score === selectedScore ? 'onPrimaryContainer' : 'onSurfaceVariant'}

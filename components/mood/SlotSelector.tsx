@@ -2,16 +2,17 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDayName } from '@/components/hooks/use-day-name';
 import { Chip } from '@/components/ui/Chip';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { MOOD_SLOT_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
 import { SPACING } from '@/constants/tokens';
 import type { IsoDate } from '@/lib/app-date';
 import { type DatedSlot, listLoggableDates, MOOD_SLOTS } from '@/lib/mood/mood-entries';
 
 import { useCurrentSlot } from './use-current-slot';
-import { useDayName } from './use-day-name';
 
 const SLOT_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
 
@@ -23,6 +24,7 @@ interface SlotSelectorProps {
 
 export function SlotSelector({ value, isAvailable, onChange }: SlotSelectorProps): ReactNode {
   const today = useCurrentSlot().date;
+  const hasLargeText = useHasLargeText();
   const getDayName = useDayName();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -48,7 +50,7 @@ export function SlotSelector({ value, isAvailable, onChange }: SlotSelectorProps
         }))}
         value={value.slot}
         onChange={(slot) => onChange({ ...value, slot })}
-        style={styles.slots}
+        style={hasLargeText ? styles.fullWidthSlots : styles.slots}
       />
       <MenuSheet
         isOpen={isMenuOpen}
@@ -66,5 +68,6 @@ export function SlotSelector({ value, isAvailable, onChange }: SlotSelectorProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  slots: { flexGrow: 1, flexBasis: 210 },
+  slots: { flexGrow: 1, flexBasis: 150 },
+  fullWidthSlots: { width: '100%' },
 });

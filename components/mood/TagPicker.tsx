@@ -53,16 +53,18 @@ export function TagPicker({
               <AppText variant="bodyStrong" style={styles.levelLabel}>
                 {MOOD_TAG_LABELS[tag]}
               </AppText>
-              {LEVELS.map((level) => (
-                <Chip
-                  key={level}
-                  role="radio"
-                  label={MOOD_LEVEL_LABELS[level]}
-                  aria-label={describeTag(tag, level)}
-                  isSelected={tagLevels[tag] === level}
-                  onPress={() => toggleLevel(tag, level)}
-                />
-              ))}
+              <ChipGroup>
+                {LEVELS.map((level) => (
+                  <Chip
+                    key={level}
+                    role="radio"
+                    label={MOOD_LEVEL_LABELS[level]}
+                    aria-label={describeTag(tag, level)}
+                    isSelected={tagLevels[tag] === level}
+                    onPress={() => toggleLevel(tag, level)}
+                  />
+                ))}
+              </ChipGroup>
             </View>
           ))}
         </ListCard>

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/components/ui/theme';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
 
 interface TabDefinition {
   routeName: string;
@@ -86,7 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <AppText
               variant="small"
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
             >
               {tab.label}
             </AppText>
@@ -116,6 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primary,
-    boxShadow: `0 4px 12px ${colors.featureStart}40`,
+    // The ring separates the button from a card of the same colour that scrolls under it.
+    boxShadow: `0 4px 12px ${colors.featureStart}40, 0 0 0 4px ${colors.surface}`,
   },
 }));

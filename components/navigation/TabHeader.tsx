@@ -21,14 +21,10 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactN
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={width < MIN_WIDTH_FOR_TITLE_SIZE ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant={width < MIN_WIDTH_FOR_TITLE_SIZE ? 'heading' : 'title'}>
           {title}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+        <AppText variant="caption" color="onSurfaceVariant">
           {subtitle}
         </AppText>
       </View>

@@ -27,7 +27,7 @@ export function TopBar({ title, leading = 'back', trailing, children }: TopBarPr
       />
       <View style={styles.center}>
         {title ? (
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="heading">
             {title}
           </AppText>
         ) : (

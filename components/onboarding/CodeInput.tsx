@@ -21,13 +21,12 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View key={index} style={[styles.box, isFocused && index === code.length && styles.activeBox]}>
-            <AppText variant="title" maxFontSizeMultiplier={1.5}>
-              {code[index]}
-            </AppText>
+            <AppText variant="title">{code[index]}</AppText>
           </View>
         ))}
       </View>
-      {/* No maxLength: it would cut a pasted "481 502" before the space is removed. */}
+      {/* No maxLength: it would cut a pasted "481 502" before the space is removed.
+          No caretHidden: it removes the Paste menu on Android. */}
       <TextInput
         aria-label={ONBOARDING_STRINGS.code.label}
         value={code}
@@ -35,7 +34,7 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
+
         autoComplete="one-time-code"
         inputMode="numeric"
         style={[StyleSheet.absoluteFill, styles.input]}

@@ -34,7 +34,7 @@ export function PlanOffer({ plans, defaultPlan }: PlanOfferProps): ReactNode {
             isBusy={isPurchasing}
             onPress={() => billing.purchasePlan(id)}
           />
-          <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onSurfaceVariant" isCentered>
             {STRINGS.formatRenewalTerms(price, period)}
           </AppText>
         </>

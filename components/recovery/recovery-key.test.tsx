@@ -36,7 +36,7 @@ describe('saving the key', () => {
   it('is suggested again a week after "Not now"', async () => {
     const { phone, user } = await renderApp();
     await resumeAppAt(phone, '2027-01-15T09:00');
-    await user.press(getButton('Not now'));
+    await user.press(getButton(/^Not now/));
 
     await resumeAppAt(phone, '2027-01-21T09:00');
     expect(queryPrompt()).not.toBeOnTheScreen();

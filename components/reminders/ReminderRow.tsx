@@ -42,6 +42,7 @@ export function ReminderRow({ label, icon, tone, time, defaultTime, onChange }: 
           leading={<IconTile icon={icon} tone={tone} />}
           title={label}
           subtitle={REMINDER_STRINGS.formatTimeHint(formatTimeOfDay(shownTime))}
+          subtitleColor={time === null ? 'onSurfaceVariant' : 'primary'}
           trailing={null}
           onPress={() => setIsPickerOpen(true)}
         />

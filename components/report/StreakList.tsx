@@ -10,6 +10,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tag } from '@/components/ui/Tag';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { REPORT_STRINGS } from '@/constants/strings/report';
 import { SPACING } from '@/constants/tokens';
 import type { RankedHabit } from '@/lib/report/overview';
@@ -26,9 +27,11 @@ function StreakTag({ habit, currentStreak, isStreakReset }: RankedHabit): ReactN
 
 function StreakRow(rankedHabit: RankedHabit): ReactNode {
   const { habit, bestStreak, totalCheckCount } = rankedHabit;
+  const hasLargeText = useHasLargeText();
+  const hasTile = !useIsNarrowScreen() && !hasLargeText;
   return (
     <View accessible style={styles.row}>
-      <HabitTile icon={habit.icon} size={40} />
+      {hasTile && <HabitTile icon={habit.icon} size={40} />}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{habit.name}</AppText>

@@ -19,13 +19,13 @@ export function CrisisLineFooter(): ReactNode {
         label={SAFETY_PLAN_STRINGS.findHelp}
         icon="help-buoy"
         variant="support"
-        onPress={() => router.navigate('/help')}
+        onPress={() => router.dismissTo('/help')}
       />
     );
   }
   return (
     <>
-      <AppText variant="caption" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {HELP_STRINGS.hotline.formatNameAndHours(hotline.name, hotline.hours)}
       </AppText>
       <CallButton phoneNumber={hotline.phone} variant="support" isCompact={false} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CallButton } from '@/components/help/ContactButton';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { SAFETY_PLAN_STRINGS as STRINGS } from '@/constants/strings/safety-plan';
 import { SPACING } from '@/constants/tokens';
 import type { SafetyPlanContent } from '@/lib/records/types';
@@ -20,9 +21,10 @@ export function SafetyPlanLine({
   isEditing,
   onEdit,
 }: SafetyPlanLineProps): ReactNode {
+  const isStacked = useHasLargeText() && !isEditing;
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View style={isStacked ? styles.stack : styles.row}>
+      <View style={!isStacked && styles.text}>
         <AppText>{text}</AppText>
         {phoneNumber !== null && (
           <AppText variant="caption" color="onSurfaceVariant">
@@ -53,5 +55,6 @@ export function SafetyPlanLine({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stack: { gap: SPACING.sm },
   text: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextLink } from '@/components/ui/TextLink';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import type { Tone } from '@/components/ui/theme';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { SAFETY_PLAN_STRINGS as STRINGS } from '@/constants/strings/safety-plan';
@@ -50,7 +51,9 @@ export function SafetyPlanSectionCard({ section, items }: SafetyPlanSectionCardP
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile {...SECTION_TILES[section]} />
+        <HiddenAtLargeText>
+          <IconTile {...SECTION_TILES[section]} />
+        </HiddenAtLargeText>
         <AppText role="heading" variant="section" style={styles.title}>
           {title}
         </AppText>

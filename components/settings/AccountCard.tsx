@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pebble } from '@/components/ui/Pebble';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import type { ColorRole } from '@/constants/palettes';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import type { SyncSummary } from '@/lib/settings/sync-summary';
@@ -28,11 +29,15 @@ export function AccountCard(): ReactNode {
   const { summary, pendingChangeCount } = useSyncSummary();
   return (
     <Card accessible style={styles.card}>
-      <Pebble gradient="mood5" face="good" width={54} />
+      <HiddenAtLargeText>
+        <Pebble gradient="mood5" face="good" width={54} />
+      </HiddenAtLargeText>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{email}</AppText>
         <View style={styles.status}>
-          <Icon {...SUMMARY_ICONS[summary]} size={17} />
+          <HiddenAtLargeText>
+            <Icon {...SUMMARY_ICONS[summary]} size={17} />
+          </HiddenAtLargeText>
           <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
             {SETTINGS_STRINGS.sync.formatSummary[summary](pendingChangeCount)}
           </AppText>

@@ -6,7 +6,9 @@ import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-sto
 import { useMember } from '@/components/hooks/use-member';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { ListRow } from '@/components/ui/ListRow';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { TextLink } from '@/components/ui/TextLink';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
 import { SPACING } from '@/constants/tokens';
 import type { Task } from '@/lib/records/types';
@@ -30,6 +32,8 @@ export const CompletedTaskRow = memo(function CompletedTaskRow({
   const formatter = useDateFormatter();
   const today = useDeviceState(({ appDate }) => appDate);
   const deleteAction = useDeleteAction(task);
+  const hasLargeText = useHasLargeText();
+  const restoreLabel = STRINGS.formatRestore(task.title);
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
@@ -42,11 +46,21 @@ export const CompletedTaskRow = memo(function CompletedTaskRow({
           onPress={() => onOpenMenu(task)}
         />
       </View>
-      <TextLink
-        label={STRINGS.restore}
-        aria-label={STRINGS.formatRestore(task.title)}
-        onPress={() => restoreTask(member, task)}
-      />
+      {hasLargeText ? (
+        <RoundButton
+          icon="arrow-undo"
+          label={restoreLabel}
+          variant="tonal"
+          size={36}
+          onPress={() => restoreTask(member, task)}
+        />
+      ) : (
+        <TextLink
+          label={STRINGS.restore}
+          aria-label={restoreLabel}
+          onPress={() => restoreTask(member, task)}
+        />
+      )}
     </View>
   );
 });

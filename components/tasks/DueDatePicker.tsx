@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useDateFormatter, useDeviceState, useServices } from '@/components/hooks/use-app-stores';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
 import { formatIsoDate, type IsoDate, parseIsoDate, shiftDate } from '@/lib/app-date';
 import { describeDate, describeDueDate } from '@/lib/tasks/task-description';
@@ -20,9 +21,11 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactN
   const { DateTimePicker } = useServices();
   const formatter = useDateFormatter();
   const today = useDeviceState(({ appDate }) => appDate);
+  const isNarrowScreen = useIsNarrowScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const quickDates = [today, shiftDate(today, 1)];
   const customDate = dueDate !== null && !quickDates.includes(dueDate) ? dueDate : null;
+  const customDateName = customDate && describeDueDate(customDate, today, formatter);
   const customDateTone = customDate !== null && customDate < today ? 'neutral' : 'primary';
 
   function openPicker(): void {
@@ -48,7 +51,8 @@ export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactN
       ))}
       <Chip
         icon="calendar-outline"
-        label={customDate ? describeDueDate(customDate, today, formatter) : STRINGS.pick}
+        label={customDateName ?? (isNarrowScreen ? STRINGS.shortPick : STRINGS.pick)}
+        aria-label={customDateName ?? STRINGS.pick}
         tone={customDate ? customDateTone : undefined}
         onPress={openPicker}
       />

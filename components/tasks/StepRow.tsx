@@ -8,6 +8,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
 import { SPACING } from '@/constants/tokens';
@@ -91,7 +92,11 @@ export function StepRow({ task, step, isNext }: StepProps & { isNext: boolean })
           {step.title}
         </AppText>
       </Touchable>
-      {isNext && <Tag label={STRINGS.next} />}
+      {isNext && (
+        <HiddenAtLargeText>
+          <Tag label={STRINGS.next} />
+        </HiddenAtLargeText>
+      )}
     </View>
   );
 }

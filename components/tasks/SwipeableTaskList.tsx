@@ -12,7 +12,7 @@ import { useMember } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListCardSegment } from '@/components/ui/ListCard';
-import { LIST_CONTENT_STYLE } from '@/components/ui/Screen';
+import { useListContentStyle } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/components/ui/theme';
@@ -64,6 +64,7 @@ export function SwipeableTaskList({
 }: SwipeableTaskListProps): ReactNode {
   const member = useMember();
   const styles = useStyles();
+  const listContentStyle = useListContentStyle();
   const { width } = useWindowDimensions();
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
 
@@ -99,7 +100,7 @@ export function SwipeableTaskList({
       renderSectionFooter={() => <View style={styles.sectionFooter} />}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={listContentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}

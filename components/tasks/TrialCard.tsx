@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pebble } from '@/components/ui/Pebble';
 import { Touchable } from '@/components/ui/Touchable';
+import { HiddenAtLargeText } from '@/components/ui/breakpoints';
 import { createThemedStyles } from '@/components/ui/theme';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/tokens';
@@ -18,7 +19,9 @@ export function TrialCard({ onPress }: { onPress(): void }): ReactNode {
   return (
     <Touchable aria-label={STRINGS.title} accessibilityHint={STRINGS.message} onPress={onPress}>
       <Card tone="warning" style={styles.card}>
-        <Pebble gradient="mood5" face="good" width={52} />
+        <HiddenAtLargeText>
+          <Pebble gradient="mood5" face="good" width={52} />
+        </HiddenAtLargeText>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{STRINGS.title}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">

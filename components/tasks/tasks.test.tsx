@@ -287,7 +287,7 @@ describe('the return prompt', () => {
 
   it('stays dismissed after a restart', async () => {
     const { user, phone } = await returnAfterOneWeek();
-    await user.press(screen.getAllByRole('button', { name: 'Not now' })[0]);
+    await user.press(screen.getByRole('button', { name: 'Not now: Good to see you' }));
 
     await restartApp(phone);
 

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Hills } from '@/components/ui/Hills';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { createThemedStyles, getCardShadow } from '@/components/ui/theme';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
@@ -19,6 +20,7 @@ import { DailyProgressIllustration } from './DailyProgressIllustration';
 
 export function DailyProgress(): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const today = useDeviceState(({ appDate }) => appDate);
   const completedActionCount = useRecords((collections) => countActionsOnDate(collections, today));
   const lowMoodCount = useRecords(
@@ -29,9 +31,9 @@ export function DailyProgress(): ReactNode {
   const pointsLabel = TODAY_STRINGS.formatPoints(useRecords(computeTotalPoints));
 
   return (
-    <View style={styles.scene}>
+    <View style={[styles.scene, !hasLargeText && styles.row]}>
       <Hills />
-      <View style={styles.summary}>
+      <View style={[styles.summary, !hasLargeText && styles.summaryInRow]}>
         <AppText variant="heading">{TODAY_STRINGS.formatWins(completedActionCount)}</AppText>
         <Touchable
           aria-label={pointsLabel}
@@ -58,13 +60,13 @@ export function DailyProgress(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   scene: {
-    minHeight: 108,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.xs,
   },
-  summary: { flex: 1, alignSelf: 'center', alignItems: 'flex-start', gap: SPACING.xs },
+  row: { flexDirection: 'row' },
+  summary: { maxWidth: '100%', alignItems: 'center', gap: SPACING.xs },
+  summaryInRow: { flex: 1, alignItems: 'flex-start' },
   pointsTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   points: {
     flexDirection: 'row',

@@ -14,6 +14,8 @@ import { SmallPebbleStack } from '@/components/ui/SmallPebbleStack';
 import { STACK_LAYERS } from '@/constants/artwork';
 import { DURATION_MS } from '@/constants/tokens';
 
+/** Fits the tallest stack, so that a new pebble never moves the cards below. */
+const SCENE_HEIGHT = 108;
 const DROP_HEIGHT = 12;
 const MAX_SIDE_STACK_SIZE = 8;
 
@@ -62,7 +64,7 @@ export function DailyProgressIllustration({
 }
 
 const styles = StyleSheet.create({
-  scene: { flexDirection: 'row', alignItems: 'flex-end' },
+  scene: { height: SCENE_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   // Narrower than the drawing, whose empty margins overlap the side stacks.
   mainStack: { width: 84, alignItems: 'center' },
 });

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { getWeekday } from '@/lib/app-date';
 import type { DeviceState } from '@/store/device-store';
@@ -17,17 +19,20 @@ function selectGreeting({ moodSlot, now }: DeviceState): string {
 }
 
 export function TodayHeader(): ReactNode {
-  const { formatLongDate, formatWeekday } = useDateFormatter();
+  const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const greeting = useDeviceState(selectGreeting);
+  const { formatLongDate, formatShortDate, formatWeekday } = useDateFormatter();
   const today = useDeviceState(({ appDate }) => appDate);
   const isAfterMidnight = useDeviceState(({ appDate, calendarDate }) => appDate !== calendarDate);
+  const weekdayName = formatWeekday(getWeekday(today), 'long');
+  const dateText =
+    hasLargeText || isNarrowScreen ? `${weekdayName}, ${formatShortDate(today)}` : formatLongDate(today);
+
   return (
     <TabHeader
-      title={useDeviceState(selectGreeting)}
-      subtitle={
-        isAfterMidnight
-          ? TODAY_STRINGS.formatStillPreviousDay(formatWeekday(getWeekday(today), 'long'))
-          : formatLongDate(today)
-      }
+      title={hasLargeText ? COMMON_STRINGS.today : greeting}
+      subtitle={isAfterMidnight ? TODAY_STRINGS.formatStillPreviousDay(weekdayName) : dateText}
       trailing={
         <RoundButton
           icon="settings-outline"

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/constants/palettes';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { HiddenAtLargeText } from './breakpoints';
 import { useTheme } from './theme';
+
+const BUTTON_HEIGHT = 54;
 
 const VARIANT_ROLES = {
   primary: { container: 'primary', content: 'onPrimary' },
@@ -55,7 +58,11 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isBusy && <Icon name={icon} color={content} />}
+      {icon && !isBusy && (
+        <HiddenAtLargeText>
+          <Icon name={icon} color={content} />
+        </HiddenAtLargeText>
+      )}
       <AppText variant={isCompact ? 'bodyStrong' : 'button'} color={content} isCentered style={styles.label}>
         {label}
       </AppText>
@@ -65,15 +72,16 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 54,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    // A pill on one line, and a rounded rectangle when the label wraps.
+    borderRadius: BUTTON_HEIGHT / 2,
   },
-  compact: { minHeight: MIN_TOUCH_TARGET + 2 },
+  compact: { minHeight: MIN_TOUCH_TARGET + 2, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

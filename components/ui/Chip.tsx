@@ -19,6 +19,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   isSelected?: boolean;
   /** Fills the chip, in place of the selected look. */
   tone?: Tone;
+  maxLineCount?: number;
 }
 
 function getChipRoles(
@@ -37,6 +38,7 @@ export function Chip({
   trailingIcon,
   isSelected,
   tone,
+  maxLineCount,
   style,
   ...props
 }: ChipProps): ReactNode {
@@ -50,7 +52,7 @@ export function Chip({
       style={[styles.chip, { backgroundColor: colors[container], borderColor: colors[border] }, style]}
     >
       {icon && <Icon name={icon} size={18} color={iconColor ?? content} />}
-      <AppText variant="label" color={content} style={styles.label}>
+      <AppText variant="label" color={content} numberOfLines={maxLineCount} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     borderWidth: 1.5,
     borderRadius: MIN_TOUCH_TARGET / 2,
   },

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmationSheetProps extends SheetProps {
+export interface ConfirmationProps extends SheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -16,18 +16,18 @@ interface ConfirmationSheetProps extends SheetProps {
   onConfirm(): void;
 }
 
-export function ConfirmationSheet({
+export function ConfirmationContent({
   message,
   confirmLabel,
   cancelLabel = COMMON_STRINGS.cancel,
   isDestructive,
   isBusy,
   onConfirm,
+  onClose,
   children,
-  ...sheetProps
-}: ConfirmationSheetProps): ReactNode {
+}: Omit<ConfirmationProps, 'isOpen' | 'title'>): ReactNode {
   return (
-    <Sheet {...sheetProps}>
+    <>
       <AppText color="onSurfaceVariant">{message}</AppText>
       {children}
       <Button
@@ -36,7 +36,15 @@ export function ConfirmationSheet({
         isBusy={isBusy}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="tonal" onPress={sheetProps.onClose} />
+      <Button label={cancelLabel} variant="tonal" onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmationSheet(props: ConfirmationProps): ReactNode {
+  return (
+    <Sheet {...props}>
+      <ConfirmationContent {...props} />
     </Sheet>
   );
 }

@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { HiddenAtLargeText } from './breakpoints';
 import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="information-circle" size={18} color="warning" />
+      <HiddenAtLargeText>
+        <Icon name="information-circle" size={18} color="warning" />
+      </HiddenAtLargeText>
       <AppText variant="caption" color="warning" style={styles.message}>
         {message}
       </AppText>

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { PebbleStack } from './PebbleStack';
+import { useHasLargeText } from './breakpoints';
 
 interface IllustratedMessageProps extends PropsWithChildren {
   title: string;
@@ -19,8 +20,9 @@ export function IllustratedMessage({
   illustration,
   children,
 }: IllustratedMessageProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasLargeText && styles.fullWidth]}>
       {illustration ?? <PebbleStack layerCount={0} face="calm" width={190} />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
+  fullWidth: { paddingHorizontal: 0 },
   text: { alignSelf: 'stretch', gap: 6 },
 });

@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './breakpoints';
 
 interface ListRowProps extends Partial<
   Pick<
@@ -24,8 +25,10 @@ interface ListRowProps extends Partial<
   title: string;
   titleColor?: ColorRole;
   subtitle?: string;
+  subtitleColor?: ColorRole;
   subtitleLineCount?: number;
   value?: string;
+  /** Decoration, which large text displaces. */
   leading?: ReactNode;
   /** Replaces the chevron. Pass null for nothing. */
   trailing?: ReactNode;
@@ -35,6 +38,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleColor = 'onSurfaceVariant',
   subtitleLineCount,
   value,
   leading,
@@ -42,24 +46,27 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <AppText variant="caption" color="onSurfaceVariant" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {trailing === undefined && onPress ? <Icon name="chevron-forward" color="outline" /> : trailing}
     </>
   );
@@ -80,5 +87,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   text: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -9,6 +9,7 @@ import { type IsoDate, type IsoMonth, listMonthWeeks, shiftMonth } from '@/lib/a
 
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+import { useHasLargeText } from './breakpoints';
 
 interface MonthGridProps {
   month: IsoMonth;
@@ -28,11 +29,12 @@ export function MonthGrid({
   renderDay,
 }: MonthGridProps): ReactNode {
   const { formatMonth, formatWeekday, listWeekdays } = useDateFormatter();
+  const hasLargeText = useHasLargeText();
   const firstWeekday = useDeviceState(({ locale }) => locale.firstWeekday);
   return (
     <View style={styles.grid}>
       <View style={styles.header}>
-        <View style={styles.title}>
+        <View style={hasLargeText ? styles.fullWidthTitle : styles.title}>
           <AppText role="heading" variant="section">
             {formatMonth(month)}
           </AppText>
@@ -42,26 +44,35 @@ export function MonthGrid({
             </AppText>
           ) : null}
         </View>
-        <RoundButton
-          icon="chevron-back"
-          label={COMMON_STRINGS.previousMonth}
-          variant="tonal"
-          size={36}
-          disabled={month <= firstMonth}
-          onPress={() => onChangeMonth(shiftMonth(month, -1))}
-        />
-        <RoundButton
-          icon="chevron-forward"
-          label={COMMON_STRINGS.nextMonth}
-          variant="tonal"
-          size={36}
-          disabled={month >= lastMonth}
-          onPress={() => onChangeMonth(shiftMonth(month, 1))}
-        />
+        <View style={styles.buttons}>
+          <RoundButton
+            icon="chevron-back"
+            label={COMMON_STRINGS.previousMonth}
+            variant="tonal"
+            size={36}
+            disabled={month <= firstMonth}
+            onPress={() => onChangeMonth(shiftMonth(month, -1))}
+          />
+          <RoundButton
+            icon="chevron-forward"
+            label={COMMON_STRINGS.nextMonth}
+            variant="tonal"
+            size={36}
+            disabled={month >= lastMonth}
+            onPress={() => onChangeMonth(shiftMonth(month, 1))}
+          />
+        </View>
       </View>
       <View aria-hidden style={styles.week}>
         {listWeekdays().map((weekday) => (
-          <AppText key={weekday} variant="small" color="onSurfaceVariant" isCentered style={styles.cell}>
+          <AppText
+            key={weekday}
+            variant="small"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={styles.cell}
+          >
             {formatWeekday(weekday, 'narrow')}
           </AppText>
         ))}
@@ -81,8 +92,10 @@ export function MonthGrid({
 
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: SPACING.xs },
   title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
+  buttons: { flexDirection: 'row' },
   week: { flexDirection: 'row', alignItems: 'flex-end' },
   cell: { flex: 1, alignItems: 'center' },
 });

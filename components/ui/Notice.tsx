@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+import { HiddenAtLargeText } from './breakpoints';
 import { type Tone, TONE_ROLES } from './theme';
 import { useAnnouncement } from './use-announcement';
 
@@ -21,10 +22,13 @@ export interface NoticeProps {
 
 export function Notice({ icon, title, message, tone = 'warning', action }: NoticeProps): ReactNode {
   const color = TONE_ROLES[tone].content;
-  useAnnouncement(title);
+  // A primary notice is standing information, not the result of something that just happened.
+  useAnnouncement(tone === 'primary' ? null : title);
   return (
     <Card tone={tone} style={styles.card}>
-      <Icon name={icon} size={22} color={color} />
+      <HiddenAtLargeText>
+        <Icon name={icon} size={22} color={color} />
+      </HiddenAtLargeText>
       <View style={styles.body}>
         <View accessible role="alert">
           <AppText variant="bodyStrong" color={color}>

@@ -9,21 +9,31 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CARD_GAP, SPACING } from '@/constants/tokens';
+import { CARD_GAP, MAX_FONT_SCALE, SPACING } from '@/constants/tokens';
 
+import { MaxFontScaleContext } from './AppText';
 import { GradientFill } from './GradientFill';
 import { ToastOutlet } from './ToastOutlet';
 import { createThemedStyles } from './theme';
 
 const BACKDROP_HEIGHT = 340;
+/** How much further a footer stays from the tab bar, to clear the raised centre tab. */
+const RAISED_TAB_CLEARANCE = 10;
 
-/** The `contentContainerStyle` for a screen's own virtualised list. */
-export const LIST_CONTENT_STYLE: ViewStyle = {
+/** The padding of a screen's scrolling content. */
+export const CONTENT_STYLE = {
   flexGrow: 1,
   paddingHorizontal: SPACING.lg,
   paddingTop: SPACING.sm,
   paddingBottom: SPACING.xxl,
-};
+} satisfies ViewStyle;
+
+/** The `contentContainerStyle` of a scroll view that runs under the home indicator and ends above it. */
+export function useListContentStyle(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const isInTabs = use(BottomTabBarHeightContext) !== undefined;
+  return { ...CONTENT_STYLE, paddingBottom: CONTENT_STYLE.paddingBottom + (isInTabs ? 0 : insets.bottom) };
+}
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -43,6 +53,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const listContentStyle = useListContentStyle();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
@@ -50,22 +61,22 @@ export function Screen({
   const isInTabs = tabBarHeight !== undefined;
   const bottomInset = isInTabs ? 0 : insets.bottom;
   // The keyboard covers the tab bar or the home indicator before it reaches the footer.
-  const keyboardOffset = { opened: tabBarHeight ?? insets.bottom };
+  const keyboardOffset = { opened: isInTabs ? tabBarHeight + RAISED_TAB_CLEARANCE : insets.bottom };
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? bottomInset : 0 }]}>
       {hasBackdrop && (
         <View style={styles.backdrop}>
           <GradientFill startColor="backdropStart" endColor="background" direction="vertical" />
         </View>
       )}
-      {header}
+      <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>{header}</MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[footer ? CONTENT_STYLE : listContentStyle, styles.content]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -73,7 +84,7 @@ export function Screen({
         <KeyboardAvoidingView
           behavior="padding"
           automaticOffset
-          keyboardVerticalOffset={footerHeight}
+          keyboardVerticalOffset={footer && isInTabs ? footerHeight - RAISED_TAB_CLEARANCE : footerHeight}
           style={styles.body}
         >
           {children}
@@ -85,14 +96,16 @@ export function Screen({
           onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, isInTabs && styles.footerAboveTabs]}
         >
-          {footer}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.footer}>{footer}</MaxFontScaleContext>
         </KeyboardStickyView>
       )}
       <KeyboardStickyView
         offset={keyboardOffset}
         style={[styles.toast, { bottom: bottomInset + Math.max(footerHeight, SPACING.xl) }]}
       >
-        <ToastOutlet />
+        <MaxFontScaleContext value={MAX_FONT_SCALE.footer}>
+          <ToastOutlet />
+        </MaxFontScaleContext>
       </KeyboardStickyView>
     </View>
   );
@@ -102,14 +115,13 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: BACKDROP_HEIGHT },
   body: { flex: 1 },
-  content: { ...LIST_CONTENT_STYLE, gap: CARD_GAP },
+  content: { gap: CARD_GAP },
   footer: {
     gap: SPACING.sm,
     padding: SPACING.lg,
     paddingTop: SPACING.sm,
     backgroundColor: colors.background,
   },
-  // Clears the raised centre tab.
-  footerAboveTabs: { paddingBottom: SPACING.xl + 2 },
+  footerAboveTabs: { paddingBottom: SPACING.lg + RAISED_TAB_CLEARANCE },
   toast: { position: 'absolute', left: 0, right: 0, paddingBottom: SPACING.xs, pointerEvents: 'box-none' },
 }));

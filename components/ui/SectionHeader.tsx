@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 
@@ -25,13 +25,13 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNod
 const styles = StyleSheet.create({
   // The margins take back the height that a trailing link's touch target adds.
   row: {
-    minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginTop: -SPACING.xs,
     marginBottom: -10,
     paddingHorizontal: 2,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
 });

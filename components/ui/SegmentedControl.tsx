@@ -7,7 +7,11 @@ import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useHasLargeText, useIsNarrowScreen } from './breakpoints';
 import { createThemedStyles, getCardShadow } from './theme';
+
+/** Keeps three labels on one row of a narrow screen. */
+const MAX_LABEL_FONT_SCALE = 1.35;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -26,6 +30,8 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const hasIcons = !useIsNarrowScreen() && !hasLargeText;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -39,10 +45,16 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, !hasLargeText && styles.equalWidth, isSelected && styles.selectedSegment]}
           >
-            {option.icon && <Icon name={option.icon} size={17} color={color} />}
-            <AppText variant="label" color={color} isCentered style={styles.label}>
+            {option.icon && hasIcons && <Icon name={option.icon} size={17} color={color} />}
+            <AppText
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              isCentered
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -55,12 +67,14 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.feature,
     backgroundColor: colors.surfaceVariant,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  equalWidth: { flexBasis: 0 },
   selectedSegment: {
     backgroundColor: colors.surface,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 /** A panel that slides up over the screen. */
+import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import {
   BackHandler,
@@ -15,9 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LockBoundary, useIsHiddenByLock } from '@/components/app-lock/LockBoundary';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { CARD_GAP, DURATION_MS, RADIUS, SPACING } from '@/constants/tokens';
+import { CARD_GAP, DURATION_MS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { RoundButton } from './RoundButton';
 import { createThemedStyles } from './theme';
 
@@ -25,8 +26,19 @@ export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
   onClose(): void;
-  /** Runs once the sheet has left the screen. iOS cannot present another modal before then. */
+  /** Runs once the sheet has left the screen. */
   onHidden?(): void;
+}
+
+/** A modal stays above every screen, so it would cover one that a notification or link opens. */
+function RouteChangeListener({ onChange }: { onChange(): void }): ReactNode {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const notifyChange = useEffectEvent(onChange);
+  useEffect(() => {
+    if (pathname !== initialPathname) notifyChange();
+  }, [initialPathname, pathname]);
+  return null;
 }
 
 export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps): ReactNode {
@@ -64,6 +76,7 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
       navigationBarTranslucent
       onRequestClose={isHiddenByLock ? BackHandler.exitApp : onClose}
     >
+      <RouteChangeListener onChange={onClose} />
       <LockBoundary>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -75,7 +88,12 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
           />
           <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
             <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <RoundButton icon="close" label={COMMON_STRINGS.close} size={38} onPress={onClose} />
@@ -84,7 +102,8 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
             >
-              {children}
+              {/* A sheet that a header or footer opens is not part of it. */}
+              <MaxFontScaleContext value={MAX_FONT_SCALE.content}>{children}</MaxFontScaleContext>
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>

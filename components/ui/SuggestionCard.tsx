@@ -34,7 +34,13 @@ export function SuggestionCard({
       </View>
       <ButtonRow>
         <Button label={acceptLabel} variant="tonal" isCompact onPress={onAccept} />
-        <Button label={COMMON_STRINGS.notNow} variant="text" isCompact onPress={onDismiss} />
+        <Button
+          label={COMMON_STRINGS.notNow}
+          aria-label={COMMON_STRINGS.formatDismissLabel(title)}
+          variant="text"
+          isCompact
+          onPress={onDismiss}
+        />
       </ButtonRow>
     </Card>
   );

@@ -1,12 +1,13 @@
 /** A text input with its label and its error. */
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { FONT_FAMILY, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
+import { HiddenAtLargeText } from './breakpoints';
 import { createThemedStyles, useTheme } from './theme';
 
 const FIELD_HEIGHT = 54;
@@ -42,6 +43,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, containerStyle]}>
@@ -59,9 +61,14 @@ export function TextField({
         ]}
       >
         <View style={styles.row}>
-          {leadingIcon && <Icon name={leadingIcon} />}
+          {leadingIcon && (
+            <HiddenAtLargeText>
+              <Icon name={leadingIcon} />
+            </HiddenAtLargeText>
+          )}
           <TextInput
             aria-label={label}
+            maxFontSizeMultiplier={maxFontScale}
             keyboardAppearance={colorScheme}
             placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
@@ -76,7 +83,9 @@ export function TextField({
             }}
             style={[styles.input, props.multiline && styles.multilineInput, style]}
           />
-          {trailing && <View style={styles.trailing}>{trailing}</View>}
+          {trailing && (
+            <View style={[styles.trailing, props.multiline && styles.multilineTrailing]}>{trailing}</View>
+          )}
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -115,16 +124,13 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.onSurface,
   },
   multilineInput: { ...TYPOGRAPHY.body, textAlignVertical: 'top' },
+  multilineTrailing: { alignSelf: 'flex-end' },
   trailing: {
-    alignSelf: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.xs,
   },
   footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },

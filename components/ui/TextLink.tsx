@@ -36,10 +36,12 @@ const styles = StyleSheet.create({
   link: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.md,
   },
   label: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import type { Toast } from '@/store/toast-store';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextLink } from './TextLink';
+import { HiddenAtLargeText } from './breakpoints';
 import { createThemedStyles } from './theme';
 import { useAnnouncement } from './use-announcement';
 
@@ -26,8 +27,18 @@ function ToastBar({ message, tone, action }: Toast): ReactNode {
 
   return (
     <Animated.View entering={FadeInDown.duration(DURATION_MS.card)} style={styles.bar}>
-      {tone === 'success' && <Icon name="checkmark-circle" size={22} color="inverseSuccess" />}
-      <AppText role="alert" variant="bodyStrong" color="onInverseSurface" style={styles.message}>
+      {tone === 'success' && (
+        <HiddenAtLargeText>
+          <Icon name="checkmark-circle" size={22} color="inverseSuccess" />
+        </HiddenAtLargeText>
+      )}
+      <AppText
+        role="alert"
+        variant="bodyStrong"
+        color="onInverseSurface"
+
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && <TextLink label={action.label} color="inversePrimary" onPress={runAction} />}

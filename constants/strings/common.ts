@@ -3,6 +3,7 @@
 export const COMMON_STRINGS = {
   appName: 'Pebblestep',
   back: 'Back',
+  clearSearch: 'Clear search',
   close: 'Close',
   cancel: 'Cancel',
   continue: 'Continue',
@@ -12,6 +13,9 @@ export const COMMON_STRINGS = {
   help: 'Help',
   helpHint: 'Opens hotlines you can call or text',
   notNow: 'Not now',
+  formatDismissLabel: (title: string) => `Not now: ${title}`,
+  today: 'Today',
+  yesterday: 'Yesterday',
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',
@@ -25,7 +29,12 @@ export const COMMON_STRINGS = {
   tabs: { habits: 'Habits', tasks: 'Tasks', today: 'Today', focus: 'Focus', journal: 'Journal' },
 } as const;
 
+/** Groups thousands in the phone's locale. Intl is slow on Hermes, so a smaller `value` skips it. */
+export function formatNumber(value: number): string {
+  return value < 1000 ? String(value) : value.toLocaleString();
+}
+
 /** Returns "1 day" or "3 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

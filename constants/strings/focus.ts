@@ -7,10 +7,11 @@ export const FOCUS_STRINGS = {
     minutesToday === 0 ? `Cycle ${cycleNumber}` : `Cycle ${cycleNumber} · ${minutesToday} min today`,
   phases: { focus: 'Focus', break: 'Break', trial: 'Two minutes' },
   ready: 'Ready when you are',
-  formatRunning: (phase: string, time: string) => `${phase} · ends at ${time}`,
+  formatRunning: (phase: string, time: string) =>
+    `${phase} · ends\u00A0at\u00A0${time.replace(' ', '\u00A0')}`,
   formatPaused: (phase: string) => `${phase} · paused`,
-  formatTimeLeft: (seconds: number) =>
-    `${formatCount(Math.floor(seconds / 60), 'minute')} ${formatCount(seconds % 60, 'second')} left`,
+  // A screen reader speaks each change of a focused label, so this one changes once a minute.
+  formatTimeLeft: (seconds: number) => `${formatCount(Math.ceil(seconds / 60), 'minute')} left`,
   formatReward: (points: number) => `Focus done. +${points} points`,
   start: 'Start',
   startFocus: 'Start focus',
@@ -44,7 +45,11 @@ export const FOCUS_STRINGS = {
     complete: 'Task is done',
     hint: 'Changes the task',
   },
-  quickTask: { label: 'Park a thought for later', added: 'Parked in your tasks' },
+  quickTask: {
+    label: 'Park a thought for later',
+    shortLabel: 'Park a thought',
+    added: 'Parked in your tasks',
+  },
   blockedNotifications: {
     title: 'Alerts are off',
     message: 'The timer keeps running, but it can’t tell you when time is up.',

@@ -1,5 +1,5 @@
 /** Text of the habit screens. */
-import { formatCount } from './common';
+import { formatCount, formatNumber } from './common';
 
 export const HABIT_STRINGS = {
   title: 'Habits',
@@ -15,7 +15,7 @@ export const HABIT_STRINGS = {
     message: 'Pick something that feels easy. You can change it any time.',
   },
   formatStreak: (currentStreak: number, bestStreak: number) =>
-    `${currentStreak}-day streak · best\u00A0${bestStreak}`,
+    `${formatNumber(currentStreak)}-day streak · best\u00A0${formatNumber(bestStreak)}`,
   formatCheckTime: (time: string) => `at ${time}`,
   notes: {
     noChecks: 'Ready when you are',
@@ -109,6 +109,7 @@ export const HABIT_STRINGS = {
     recentDays: 'Recent days',
     recentDayStatus: { done: 'Done', open: 'Tap to tick', rest: 'Rest day', inactive: 'Day off' },
   },
+  seeHabits: 'See my habits',
   notFound: {
     title: 'This habit is gone',
     message: 'It was deleted, perhaps on another phone. The points it earned are still yours.',

@@ -4,6 +4,7 @@ import { formatCount } from './common';
 export const JOURNAL_STRINGS = {
   title: 'Journal',
   subtitle: 'Room to think',
+  formatShortRemainingCount: (count: number) => `${count} left today`,
   formatRemainingCount: (count: number) => `${formatCount(count, 'message')} left today`,
   mode: 'How to journal',
   modes: { chat: 'Chat', note: 'Just write' },
@@ -44,6 +45,7 @@ export const JOURNAL_STRINGS = {
   chat: {
     banner: 'AI · Not medical advice',
     end: 'End and save',
+    shortEnd: 'End',
     emptyTitle: 'How was today?',
     emptyMessage: 'A few words are plenty.',
     prompts: [
@@ -59,7 +61,7 @@ export const JOURNAL_STRINGS = {
     speakers: { user: 'You', ai: 'AI' },
     lockedMessage: 'This message is locked',
     formatTooLong: (count: number) =>
-      `That’s ${formatCount(count, 'character')} more than one message holds. Trim it, or send it in two parts.`,
+      `That’s ${formatCount(count, 'character')} too many. Trim it or split it in two.`,
   },
   errors: {
     offline: {
@@ -100,7 +102,6 @@ export const JOURNAL_STRINGS = {
   history: {
     title: 'Past entries',
     search: 'Search your journal',
-    clearSearch: 'Clear search',
     kinds: { chat: 'Chat', note: 'Note' },
     locked: 'Locked',
     emptyTitle: 'No entries yet',

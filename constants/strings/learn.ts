@@ -4,7 +4,6 @@ import { formatCount } from './common';
 export const LEARN_STRINGS = {
   title: 'Learn',
   search: 'Search articles',
-  clearSearch: 'Clear search',
   showAll: 'Show all',
   allArticles: 'All articles',
   tip: 'One thing to try',

@@ -15,8 +15,6 @@ export const FEELING_WORDS = {
 } as const;
 
 export const MOOD_STRINGS = {
-  today: 'Today',
-  yesterday: 'Yesterday',
   locked: 'Locked',
   prompt: {
     formatQuestion: (slot: string) => `How’s your ${slot}?`,

@@ -3,7 +3,7 @@
 export const REMINDER_STRINGS = {
   morningReminder: 'Morning reminder',
   eveningReminder: 'Evening reminder',
-  formatTimeHint: (time: string) => `${time} · tap to change`,
+  formatTimeHint: (time: string) => `${time} · Change`,
   permissionDenied: {
     title: 'Notifications are off',
     message: 'Turn them on for Pebblestep in your phone’s settings to get reminders.',

@@ -1,5 +1,5 @@
 /** Text of the report. */
-import { formatCount } from './common';
+import { formatCount, formatNumber } from './common';
 import { MODE_LABELS } from './today';
 
 const COMPLETION_FINDINGS = {
@@ -25,7 +25,7 @@ export const REPORT_STRINGS = {
     paused: 'Paused',
     noChecks: 'Ready when you are',
     formatTotals: (bestStreak: number, checkCount: number) =>
-      `${formatCount(checkCount, 'tick')} · best ${bestStreak}`,
+      `${formatCount(checkCount, 'tick')} · best ${formatNumber(bestStreak)}`,
     emptyTitle: 'Start with one small habit',
     emptyMessage: 'Its streak will show up here.',
   },

@@ -27,6 +27,7 @@ export const TASK_STRINGS = {
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
     pick: 'Pick a date',
+    shortPick: 'Date',
     clear: 'Remove the date',
     waitingSinceYesterday: 'Waiting since yesterday',
     formatWaitingSince: (day: string) => `Waiting since ${day}`,

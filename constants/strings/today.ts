@@ -12,7 +12,7 @@ export const MODE_LABELS = {
 
 export const TODAY_STRINGS = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
-  formatStillPreviousDay: (weekday: string) => `Still ${weekday} until 4 in the morning`,
+  formatStillPreviousDay: (weekday: string) => `Still ${weekday} until 4\u00A0am`,
   settings: 'Settings',
   formatWins: (count: number) => (count === 0 ? 'A fresh day' : formatCount(count, 'small win')),
   formatPoints: (points: number) => (points === 0 ? 'Your report' : formatCount(points, 'point')),

@@ -252,7 +252,7 @@ describe('the chat', () => {
 
     await user.paste(getMessageInput(), '🌱'.repeat(2001));
 
-    expect(screen.getByText(/1 character more than one message holds/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 character too many/)).toBeOnTheScreen();
     expect(getButton('Send')).toBeDisabled();
   });
 

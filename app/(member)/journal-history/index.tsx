@@ -13,9 +13,8 @@ import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { ListCardSegment } from '@/components/ui/ListCard';
-import { RoundButton } from '@/components/ui/RoundButton';
-import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
+import { Screen, useListContentStyle } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';
 import { CARD_GAP, SPACING } from '@/constants/tokens';
 import { listJournalEntries, searchJournalEntries } from '@/lib/journal/journal-search';
@@ -24,6 +23,7 @@ import { isLockedRecord } from '@/lib/records/registry';
 const STRINGS = JOURNAL_STRINGS.history;
 
 export default function JournalHistoryScreen(): ReactNode {
+  const listContentStyle = useListContentStyle();
   const isLoaded = useIsJournalLoaded();
   const journalSession = useRecords((collections) => collections.journalSession);
   const journalMessage = useRecords((collections) => collections.journalMessage);
@@ -49,33 +49,12 @@ export default function JournalHistoryScreen(): ReactNode {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <TextField
-        label={STRINGS.search}
-        isLabelHidden
-        shape="pill"
-        leadingIcon="search"
-        placeholder={STRINGS.search}
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        trailing={
-          query !== '' && (
-            <RoundButton
-              icon="close"
-              label={STRINGS.clearSearch}
-              variant="plain"
-              onPress={() => setQuery('')}
-            />
-          )
-        }
-        containerStyle={styles.search}
-      />
+      <SearchField label={STRINGS.search} query={query} onChange={setQuery} containerStyle={styles.search} />
       <FlatList
         data={results}
         keyExtractor={({ session }) => session.id}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           entries.some(({ session }) => isLockedRecord(session)) ? <LockedEntriesNotice /> : null
         }

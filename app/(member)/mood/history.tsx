@@ -12,7 +12,7 @@ import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
 import { Button } from '@/components/ui/Button';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { ListCardSegment } from '@/components/ui/ListCard';
-import { LIST_CONTENT_STYLE, Screen } from '@/components/ui/Screen';
+import { Screen, useListContentStyle } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextLink } from '@/components/ui/TextLink';
@@ -33,6 +33,7 @@ function openMoodLog(): void {
 }
 
 export default function MoodHistoryScreen(): ReactNode {
+  const listContentStyle = useListContentStyle();
   const collection = useRecords(({ moodEntry }) => moodEntry);
   const entries = useMemo(() => listMoodEntriesNewestFirst(collection), [collection]);
   const [range, setRange] = useState<(typeof RANGE_OPTIONS)[number]['value']>(7);
@@ -49,7 +50,7 @@ export default function MoodHistoryScreen(): ReactNode {
     <Screen header={header} isScrollable={false}>
       <FlatList
         data={entries}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <View style={styles.summary}>
             <SegmentedControl

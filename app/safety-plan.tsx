@@ -1,6 +1,8 @@
-/** The member's safety plan. */
+/** The member's safety plan. It is a root route like the Desk, which would otherwise push a second member stack. */
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MemberProvider } from '@/components/app/MemberProvider';
 import { useRecords } from '@/components/hooks/use-member';
 import { HelpButton } from '@/components/navigation/HelpButton';
 import { TopBar } from '@/components/navigation/TopBar';
@@ -12,10 +14,15 @@ import { Screen } from '@/components/ui/Screen';
 import { SAFETY_PLAN_STRINGS as STRINGS } from '@/constants/strings/safety-plan';
 import { readSafetyPlan, SAFETY_PLAN_SECTIONS } from '@/lib/safety-plan/safety-plan';
 
-export default function SafetyPlanScreen(): ReactNode {
+function SafetyPlan(): ReactNode {
   const { items, hasLockedItems } = useRecords(({ safetyPlanItem }) => readSafetyPlan(safetyPlanItem));
   return (
-    <Screen header={<TopBar title={STRINGS.title} trailing={<HelpButton />} />} footer={<CrisisLineFooter />}>
+    <Screen
+      header={
+        <TopBar title={STRINGS.title} trailing={<HelpButton onPress={() => router.dismissTo('/help')} />} />
+      }
+      footer={<CrisisLineFooter />}
+    >
       <AppText color="onSurfaceVariant">{STRINGS.intro}</AppText>
       {hasLockedItems && <LockedEntriesNotice title={STRINGS.lockedTitle} />}
       {SAFETY_PLAN_SECTIONS.map((section) => (
@@ -26,5 +33,13 @@ export default function SafetyPlanScreen(): ReactNode {
         />
       ))}
     </Screen>
+  );
+}
+
+export default function SafetyPlanScreen(): ReactNode {
+  return (
+    <MemberProvider>
+      <SafetyPlan />
+    </MemberProvider>
   );
 }
