@@ -147,8 +147,9 @@ function listJournalExcerpts(
   { journalSession, journalMessage }: Collections,
   dates: readonly IsoDate[],
 ): Excerpt[] {
+  const includedDates = new Set(dates);
   return listRecords(journalSession)
-    .filter(({ date }) => dates.includes(date))
+    .filter(({ date }) => includedDates.has(date))
     .sort(compareNewestFirst)
     .flatMap((session) => {
       const text = getJournalText(session, journalMessage)?.trim();

@@ -33,6 +33,10 @@ interface CachedSummary {
 }
 
 const getSummaryCache = memoizeByReference<Habit, Map<IsoMonth, CachedSummary>>(() => new Map());
+/** Keyed by every input of a streak, so a change to a record of another type reads no month summary. */
+const getStreakCache = memoizeByReference((_checks: Collection<HabitCheck>) =>
+  memoizeByReference((_habit: Habit) => new Map<IsoDate, HabitStreak>()),
+);
 
 /** Does without `shiftMonth`, whose date-fns calls are too slow to repeat for every month on each tap. */
 function getNextMonth(month: IsoMonth): IsoMonth {
@@ -97,12 +101,7 @@ function getMonthSummary(
   return summary;
 }
 
-/** A check dated after `today` counts too: it was made in a time zone that is ahead of the current one. */
-export function computeHabitStreak(
-  habit: Habit,
-  checks: Collection<HabitCheck>,
-  today: IsoDate,
-): HabitStreak {
+function joinMonthSummaries(habit: Habit, checks: Collection<HabitCheck>, today: IsoDate): HabitStreak {
   let currentStreak = 0;
   let bestStreak = 0;
   let totalCheckCount = 0;
@@ -113,4 +112,16 @@ export function computeHabitStreak(
     totalCheckCount += summary.checkCount;
   }
   return { currentStreak, bestStreak, totalCheckCount, isStreakReset: currentStreak === 0 && bestStreak > 0 };
+}
+
+/** A check dated after `today` counts too: it was made in a time zone that is ahead of the current one. */
+export function computeHabitStreak(
+  habit: Habit,
+  checks: Collection<HabitCheck>,
+  today: IsoDate,
+): HabitStreak {
+  const streaksByDate = getStreakCache(checks)(habit);
+  const streak = streaksByDate.get(today) ?? joinMonthSummaries(habit, checks, today);
+  streaksByDate.set(today, streak);
+  return streak;
 }

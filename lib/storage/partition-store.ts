@@ -1,4 +1,4 @@
-/** Keeps one stored value per record type and month, and publishes the loaded ones. */
+/** Keeps one stored value per record type and month, and publishes them as collections. */
 import { createStore } from 'zustand/vanilla';
 
 import type { Collection, Collections, Partition } from '@/lib/records/collection';
@@ -20,6 +20,8 @@ function createEmptyCollections(): Collections {
 export class PartitionStore {
   readonly collections = createStore<Collections>(createEmptyCollections);
   private readonly loadedPartitions = new Map<PartitionId, Partition>();
+  /** Where each loaded record is, by record type and id. Only `setPartition` writes to either map. */
+  private readonly partitionIdsByType = new Map<RecordType, Map<string, PartitionId>>();
   private readonly storage: EncryptedStorage;
 
   constructor(storage: EncryptedStorage) {
@@ -31,6 +33,7 @@ export class PartitionStore {
     return partitionIds.filter((partitionId) => types.includes(parsePartitionId(partitionId).type));
   }
 
+  /** A loaded partition appears in `collections` once it is published or written. */
   async loadPartitions(partitionIds: Iterable<PartitionId>): Promise<void> {
     const missingIds = [...new Set(partitionIds)].filter(
       (partitionId) => !this.loadedPartitions.has(partitionId),
@@ -39,7 +42,8 @@ export class PartitionStore {
       const records = await this.storage.readValue<AppRecord[]>(NAME_PREFIX + partitionId);
       return [partitionId, new Map(records?.map((record) => [record.id, record]))] as const;
     });
-    this.publishPartitions(await Promise.all(entries));
+    for (const [partitionId, partition] of await Promise.all(entries))
+      this.setPartition(partitionId, partition);
   }
 
   /** Throws for a partition that is not loaded, because treating it as empty would overwrite it. */
@@ -59,10 +63,8 @@ export class PartitionStore {
   findStoredVersion(record: RecordDraft): AppRecord | undefined {
     const storedRecord = this.getPartition(getPartitionId(record)).get(record.id);
     if (storedRecord) return storedRecord;
-    for (const partition of this.collections.getState()[record.type].values()) {
-      if (partition.has(record.id)) return partition.get(record.id);
-    }
-    return undefined;
+    const partitionId = this.partitionIdsByType.get(record.type)?.get(record.id);
+    return partitionId ? this.getPartition(partitionId).get(record.id) : undefined;
   }
 
   /** Writes `records` and `otherEntries` in one transaction, then publishes the change. */
@@ -80,26 +82,33 @@ export class PartitionStore {
       getPartitionCopy(partitionId).set(record.id, record);
     }
 
-    const partitions = [...copies];
     await this.storage.writeValues([
-      ...partitions.map(
+      ...[...copies].map(
         ([partitionId, partition]) => [NAME_PREFIX + partitionId, [...partition.values()]] as const,
       ),
       ...otherEntries,
     ]);
-    this.publishPartitions(partitions);
+    for (const [partitionId, partition] of copies) this.setPartition(partitionId, partition);
+    this.publishPartitions([...copies.keys()]);
   }
 
-  private publishPartitions(partitions: readonly (readonly [PartitionId, Partition])[]): void {
-    if (partitions.length === 0) return;
+  publishPartitions(partitionIds: readonly PartitionId[]): void {
+    if (partitionIds.length === 0) return;
     const changedCollections: Partial<Record<RecordType, Map<string, Partition>>> = {};
-    for (const [partitionId, partition] of partitions) {
-      this.loadedPartitions.set(partitionId, partition);
+    for (const partitionId of partitionIds) {
       const { type, month } = parsePartitionId(partitionId);
       const currentCollection: Collection = this.collections.getState()[type];
       changedCollections[type] ??= new Map(currentCollection);
-      changedCollections[type].set(month, partition);
+      changedCollections[type].set(month, this.getPartition(partitionId));
     }
     this.collections.setState(changedCollections as Partial<Collections>);
+  }
+
+  private setPartition(partitionId: PartitionId, partition: Partition): void {
+    const { type } = parsePartitionId(partitionId);
+    const partitionIdsByRecordId = this.partitionIdsByType.get(type) ?? new Map<string, PartitionId>();
+    for (const recordId of partition.keys()) partitionIdsByRecordId.set(recordId, partitionId);
+    this.partitionIdsByType.set(type, partitionIdsByRecordId);
+    this.loadedPartitions.set(partitionId, partition);
   }
 }

@@ -35,6 +35,8 @@ export class RecordRepository {
   private readonly clock: Clock;
   private readonly partitions: PartitionStore;
   private readonly outbox: Outbox;
+  /** A type stays complete once loaded, because every later write passes through this repository. */
+  private readonly loadedTypes = new Set<RecordType>();
   private checkpoint: SyncCheckpoint;
 
   private constructor(storage: UserStorage, clock: Clock, checkpoint: SyncCheckpoint) {
@@ -52,7 +54,7 @@ export class RecordRepository {
     const repository = new RecordRepository(storage, clock, checkpoint ?? INITIAL_CHECKPOINT);
     const { outbox, partitions } = repository;
     const eagerTypes = RECORD_TYPES.filter((type) => !RECORD_TYPE_DEFINITIONS[type].isLoadedLazily);
-    await partitions.loadPartitions(await partitions.listPartitionIds(eagerTypes));
+    await repository.loadRecordTypes(eagerTypes, Infinity);
     await outbox.loadEntries(async (partitionId) => {
       await partitions.loadPartitions([partitionId]);
       return [...partitions.getPartition(partitionId).keys()];
@@ -74,12 +76,17 @@ export class RecordRepository {
   }
 
   /** The collection of a lazily loaded type is incomplete until this resolves. */
-  async loadRecordTypes(types: readonly RecordType[]): Promise<void> {
-    const partitionIds = await this.lock.runExclusive(() => this.partitions.listPartitionIds(types));
-    for (let start = 0; start < partitionIds.length; start += LOAD_BATCH_SIZE) {
-      const batch = partitionIds.slice(start, start + LOAD_BATCH_SIZE);
+  async loadRecordTypes(types: readonly RecordType[], batchSize = LOAD_BATCH_SIZE): Promise<void> {
+    const missingTypes = types.filter((type) => !this.loadedTypes.has(type));
+    if (missingTypes.length === 0) return;
+    const partitionIds = await this.lock.runExclusive(() => this.partitions.listPartitionIds(missingTypes));
+    for (let start = 0; start < partitionIds.length; start += batchSize) {
+      const batch = partitionIds.slice(start, start + batchSize);
       await this.lock.runExclusive(() => this.partitions.loadPartitions(batch));
     }
+    // Each publication runs every mounted selector, so the batches are published together.
+    await this.lock.runExclusive(() => this.partitions.publishPartitions(partitionIds));
+    for (const type of missingTypes) this.loadedTypes.add(type);
   }
 
   /** `buildDrafts` runs under the lock, so it sees the result of every earlier save. */
