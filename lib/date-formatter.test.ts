@@ -18,3 +18,13 @@ it('follows the 24-hour setting of the phone', () => {
 it('starts the week on the first weekday of the locale', () => {
   expect(british.listWeekdays()).toEqual([1, 2, 3, 4, 5, 6, 0]);
 });
+
+it('uses the Gregorian calendar in a locale whose default is another one', () => {
+  expect(createDateFormatter({ languageTag: 'th-TH' }).formatMonth('2027-01')).toContain('2027');
+});
+
+it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('does not shift a date in %s', (timeZone) => {
+  setTimeZone(timeZone);
+
+  expect(createDateFormatter({ languageTag: 'en-GB' }).formatDateWithYear('2027-01-01')).toBe('1 Jan 2027');
+});
