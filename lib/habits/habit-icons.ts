@@ -1,6 +1,7 @@
 /** The icons that a habit can have, as Ionicons base names. */
 
 export const HABIT_ICONS = [
+  'heart',
   'walk',
   'water',
   'medkit',
@@ -12,7 +13,6 @@ export const HABIT_ICONS = [
   'brush',
   'musical-notes',
   'paw',
-  'heart',
 ] as const;
 
 export type HabitIcon = (typeof HABIT_ICONS)[number];

@@ -1,6 +1,7 @@
 import { buildHabit, TODAY } from '@/test/builders';
 
-import { getNameError, reviseHabit } from './habit-input';
+import { DEFAULT_HABIT_INPUT, getNameError, reviseHabit } from './habit-input';
+import { listUnusedStarters } from './starters';
 
 describe('getNameError', () => {
   it('accepts 40 emoji, counting code points', () => {
@@ -41,4 +42,8 @@ describe('reviseHabit', () => {
 
     expect(scheduleHistory.at(-1)).toEqual({ startDate: '2027-01-10', weekdays: [] });
   });
+});
+
+it('hides no starter habit behind the default icon', () => {
+  expect(listUnusedStarters([DEFAULT_HABIT_INPUT])).toEqual(listUnusedStarters([]));
 });

@@ -12,7 +12,7 @@ export type HabitInput = Pick<Habit, 'name' | 'icon' | 'weekdays' | 'reminderTim
 
 export const DEFAULT_HABIT_INPUT: HabitInput = {
   name: '',
-  icon: 'walk',
+  icon: 'heart',
   weekdays: ALL_WEEKDAYS,
   reminderTime: null,
   showsNameInReminder: false,
