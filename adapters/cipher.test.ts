@@ -10,7 +10,11 @@ jest.mock('expo-crypto', () => ({
   AESEncryptionKey: { generate: jest.fn(), import: jest.fn(async () => 'native-key') },
   AESKeySize: { AES256: 256 },
   AESSealedData: {
-    fromCombined: jest.fn(({ length }) => ({ combinedSize: length, ivSize: 12, tagSize: 16 })),
+    fromParts: jest.fn((nonce, rest) => ({
+      combinedSize: atob(nonce + rest).length,
+      ivSize: 12,
+      tagSize: 16,
+    })),
   },
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   digest: jest.fn(),
@@ -19,7 +23,7 @@ jest.mock('expo-crypto', () => ({
 const TEXT = 'よく眠れた 🌙';
 const TEXT_BYTES = new TextEncoder().encode(TEXT);
 const ADDITIONAL_DATA = { additionalData: new TextEncoder().encode('context') };
-const SEALED_BYTES = new Uint8Array(12 + TEXT_BYTES.length + 16).fill(7);
+const SEALED_BYTES = Uint8Array.from({ length: 12 + TEXT_BYTES.length + 16 }, (_, index) => index);
 const CIPHERTEXT = Buffer.from(SEALED_BYTES).toString('base64');
 
 it('generates a 256-bit key natively', async () => {
@@ -45,12 +49,15 @@ it('encrypts UTF-8 bytes, because the module reads a string as base64, and leave
   expect(aesEncryptAsync).toHaveBeenCalledWith(TEXT_BYTES, 'native-key', ADDITIONAL_DATA);
 });
 
-it('decrypts from bytes, which is all that Android’s fromCombined accepts', async () => {
+it('passes the nonce and the tagged ciphertext as base64, for the module to decode', async () => {
   aesDecryptAsync.mockResolvedValue(TEXT_BYTES);
   const key = await cipher.importKey(new Uint8Array(32));
 
   expect(await key.decryptText(CIPHERTEXT, 'context')).toBe(TEXT);
-  expect(AESSealedData.fromCombined).toHaveBeenLastCalledWith(SEALED_BYTES);
+  expect(AESSealedData.fromParts).toHaveBeenLastCalledWith(
+    Buffer.from(SEALED_BYTES.subarray(0, 12)).toString('base64'),
+    Buffer.from(SEALED_BYTES.subarray(12)).toString('base64'),
+  );
   expect(aesDecryptAsync).toHaveBeenLastCalledWith(expect.anything(), 'native-key', ADDITIONAL_DATA);
 });
 

@@ -1,5 +1,4 @@
-/** `Cipher` on expo-crypto's native AES-GCM. Every input is bytes, because a string is read as base64. */
-import { toByteArray } from 'base64-js';
+/** `Cipher` on expo-crypto's native AES-GCM. Text is passed as bytes, because a string is read as base64. */
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -11,6 +10,9 @@ import {
 } from 'expo-crypto';
 
 import type { Cipher } from '@/lib/services/storage';
+
+/** The 12-byte nonce is a whole number of base64 groups, so each part of a ciphertext decodes by itself. */
+const NONCE_BASE64_LENGTH = 16;
 
 export const cipher: Cipher = {
   async generateKey() {
@@ -32,8 +34,11 @@ export const cipher: Cipher = {
         return sealedData.combined('base64');
       },
       async decryptText(ciphertext, additionalData) {
-        // On Android, fromCombined accepts only bytes, although its type allows base64.
-        const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+        // fromParts decodes base64 natively. On Android, fromCombined accepts only bytes, despite its type.
+        const sealedData = AESSealedData.fromParts(
+          ciphertext.slice(0, NONCE_BASE64_LENGTH),
+          ciphertext.slice(NONCE_BASE64_LENGTH),
+        );
         const plaintext = await aesDecryptAsync(sealedData, key, {
           additionalData: encoder.encode(additionalData),
         });
