@@ -1,7 +1,9 @@
-/** An in-memory API with one account, for screen and store tests. `e2e/` runs against the real server. */
+/** An in-memory API with one account, for tests and benchmarks. `e2e/` runs against the real server. */
 import { randomUUID } from 'node:crypto';
 
+import type { ApiSchemas, Profile, TokenPair, WireRecord } from '@/lib/api/types';
 import { formatIsoDate } from '@/lib/app-date';
+import type { Clock } from '@/lib/services/device';
 
 export const EMAIL = 'sam@example.com';
 export const SIGN_IN_CODE = '481502';
@@ -9,25 +11,44 @@ export const JOURNAL_REPLY = 'That sounds like a lot. What helped a little?';
 export const JOURNAL_SUMMARY = 'You looked back on a full day.';
 const FREE_MESSAGE_LIMIT = 10;
 
-export function createErrorResponse(status, code, { detail = [], headers = {} } = {}) {
+/** Each route reads only the fields of its own request. */
+interface RequestBody {
+  code: string;
+  keyId: string;
+  receipt: string;
+  records: WireRecord[];
+  refreshToken: string;
+}
+
+type RouteHandler = (context: {
+  body: RequestBody;
+  signal: AbortSignal;
+  respondNormally(): Response;
+}) => Response | Promise<Response>;
+
+export function createErrorResponse(
+  status: number,
+  code: string,
+  { detail = [], headers = {} } = {},
+): Response {
   return new Response(JSON.stringify({ code, message: code, detail }), { status, headers });
 }
 
 export class FakeServer {
-  profile;
-  clock;
-  /** Every request as `{ route, body }`, where `route` is like "POST /sync". */
-  requests = [];
-  /** Replaces a route. A handler receives `{ body, signal, respondNormally }` and returns a `Response`. */
-  routeOverrides = {};
+  profile: Profile;
+  clock: Clock;
+  /** `route` is like "POST /sync". */
+  requests: { route: string; body: RequestBody }[] = [];
+  routeOverrides: Record<string, RouteHandler> = {};
   pageSize = 2000;
   isAccountDeleted = false;
   journalMessageCounts = new Map<string, number>();
-  private rows = new Map();
-  private revision = 0;
+  private rows = new Map<string, { record: WireRecord; revision: number }>();
+  /** The key of the row that each revision wrote, so that a pull reads only its own page. */
+  private revisionKeys: string[] = [];
   private tokenVersion = 1;
 
-  constructor(clock, profile = {}) {
+  constructor(clock: Clock, profile: Partial<Profile> = {}) {
     this.clock = clock;
     this.profile = {
       id: randomUUID(),
@@ -44,36 +65,36 @@ export class FakeServer {
   }
 
   /** Returns the wire records, of one type or of all. */
-  listRecords(type?: string) {
+  listRecords(type?: string): WireRecord[] {
     return [...this.rows.values()]
       .map(({ record }) => record)
       .filter((record) => !type || record.type === type);
   }
 
-  storeRecords(records) {
+  storeRecords(records: WireRecord[]): void {
     for (const record of records) {
       const key = `${record.type}/${record.id}`;
       if (record.updatedAt <= (this.rows.get(key)?.record.updatedAt ?? '')) continue;
-      this.revision += 1;
-      this.rows.set(key, { record, revision: this.revision });
+      this.revisionKeys.push(key);
+      this.rows.set(key, { record, revision: this.revisionKeys.length });
     }
   }
 
-  revokeTokens() {
+  revokeTokens(): void {
     this.tokenVersion += 1;
   }
 
-  issueTokens() {
+  issueTokens(): TokenPair {
     const suffix = `${this.profile.id}-${this.tokenVersion}`;
     return { accessToken: `access-${suffix}`, refreshToken: `refresh-${suffix}` };
   }
 
-  async fetch(request: Request) {
+  async fetch(request: Request): Promise<Response> {
     const url = new URL(request.url);
     const route = `${request.method} ${url.pathname}`;
     const body = JSON.parse((await request.text()) || 'null');
     this.requests.push({ route, body });
-    const respondNormally = () => {
+    const respondNormally = (): Response => {
       const result = this.findAuthError(route, body, request) ?? this.handleRoute(route, body, url);
       if (result instanceof Response) return result;
       return result ? new Response(JSON.stringify(result)) : new Response(null, { status: 204 });
@@ -83,7 +104,7 @@ export class FakeServer {
     );
   }
 
-  private findAuthError(route, body, request) {
+  private findAuthError(route: string, body: RequestBody, request: Request): Response | null {
     if (route === 'POST /auth/code') return null;
     if (route === 'POST /auth/verify')
       return body.code === SIGN_IN_CODE ? null : createErrorResponse(401, 'invalid_code');
@@ -96,7 +117,7 @@ export class FakeServer {
     return isValid ? null : createErrorResponse(401, 'invalid_token');
   }
 
-  private handleRoute(route, body, url) {
+  private handleRoute(route: string, body: RequestBody, url: URL): unknown {
     switch (route) {
       case 'POST /auth/code':
       case 'POST /auth/logout':
@@ -129,20 +150,21 @@ export class FakeServer {
     }
   }
 
-  private listChanges(since) {
-    const end = Math.min(since + this.pageSize, this.revision);
-    const rows = [...this.rows.values()].filter(({ revision }) => revision > since && revision <= end);
+  private listChanges(since: number): ApiSchemas['PullResponse'] {
+    const lastRevision = this.revisionKeys.length;
+    const end = Math.min(since + this.pageSize, lastRevision);
+    const rows = [...new Set(this.revisionKeys.slice(since, end))].flatMap((key) => this.rows.get(key) ?? []);
     return {
-      records: rows.map(({ record }) => record),
+      records: rows.filter(({ revision }) => revision <= end).map(({ record }) => record),
       cursor: String(end),
-      hasMore: end < this.revision,
-      progress: end / this.revision || 1,
+      hasMore: end < lastRevision,
+      progress: end / lastRevision || 1,
       serverTime: this.clock.getTime().toISOString(),
     };
   }
 
-  private applyReceipt(receipt) {
-    const [expiresAt, revokedAt] = receipt.replace('fake-receipt:', '').split('/');
+  private applyReceipt(receipt: string): Profile {
+    const [expiresAt = '', revokedAt] = receipt.replace('fake-receipt:', '').split('/');
     const storedExpiry = this.profile.premiumExpiresAt ?? '';
     const endsAt = revokedAt ?? expiresAt;
     if (storedExpiry !== expiresAt && storedExpiry > endsAt) return this.profile;
@@ -150,12 +172,12 @@ export class FakeServer {
     return Object.assign(this.profile, { plan, premiumExpiresAt: endsAt });
   }
 
-  private getRemainingMessageCount() {
+  private getRemainingMessageCount(): number | null {
     if (this.profile.plan === 'premium') return null;
     return FREE_MESSAGE_LIMIT - (this.journalMessageCounts.get(formatIsoDate(this.clock.getTime())) ?? 0);
   }
 
-  private createJournalReply() {
+  private createJournalReply(): ApiSchemas['ReplyResponse'] | Response {
     if (this.getRemainingMessageCount() === 0) return createErrorResponse(429, 'journal_limit_reached');
     const date = formatIsoDate(this.clock.getTime());
     this.journalMessageCounts.set(date, (this.journalMessageCounts.get(date) ?? 0) + 1);
