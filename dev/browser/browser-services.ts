@@ -7,12 +7,12 @@ import { textSharing } from '@/adapters/text-sharing';
 import { unavailableBilling } from '@/adapters/unavailable-billing';
 import { urlOpener } from '@/adapters/url-opener';
 import { demoState } from '@/dev/demo-state';
-import { FakeDeviceLock } from '@/dev/fakes/fake-device-lock';
 import { RecordingNotifier } from '@/dev/fakes/recording-notifier';
 import type { Services } from '@/lib/services';
 import type { NetworkMonitor } from '@/lib/services/device';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserDeviceLock } from './browser-device-lock';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserPdfSharing } from './browser-pdf-sharing';
 
@@ -42,7 +42,7 @@ export function createBrowserServices(apiUrl: string): Services {
     billing: unavailableBilling,
     calendarSource: null,
     DateTimePicker: BrowserDateTimePicker,
-    deviceLock: new FakeDeviceLock(),
+    deviceLock: new BrowserDeviceLock(),
     fileSharing: browserFileSharing,
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     networkMonitor,
