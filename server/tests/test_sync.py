@@ -17,7 +17,7 @@ from tests.helpers import (
     sign_in,
     wait_for_blocked_queries,
 )
-from tests.records import LATER_TIMESTAMP, build_record, build_tasks
+from tests.records import CIPHERTEXT, DATE, LATER_TIMESTAMP, build_record, build_tasks
 
 
 @pytest.mark.parametrize("record_type", RECORD_TYPES)
@@ -36,6 +36,25 @@ async def test_preference_value_keeps_its_json_type(member_client, value):
     [record] = (await pull_page(member_client))["records"]
 
     assert repr(record["value"]) == repr(value)
+
+
+@pytest.mark.parametrize(
+    "timestamp", ["2027-01-14T09:00:00Z", "2027-01-14T09:00:00.000999Z", "2027-01-15T08:59:00+23:59"]
+)
+async def test_pull_returns_a_timestamp_in_utc_with_milliseconds(member_client, timestamp):
+    await push_records(member_client, build_record("badge", unlockedAt=timestamp))
+
+    [record] = (await pull_page(member_client))["records"]
+
+    assert record["unlockedAt"] == "2027-01-14T09:00:00.000Z"
+
+
+async def test_batch_keeps_lists_of_different_lengths_apart(member_client):
+    habits = [build_record("habit", id="a", weekdays=[1], scheduleHistory=[]), build_record("habit", id="b")]
+
+    await push_records(member_client, *habits)
+
+    assert (await pull_page(member_client))["records"] == habits
 
 
 async def test_later_updated_at_wins_when_it_arrives_first(member_client):
@@ -126,6 +145,27 @@ async def test_pages_return_every_record_once(member_client, monkeypatch):
         (True, 0.75),
         (False, 1),
     ]
+
+
+@pytest.mark.parametrize(
+    "large_record",
+    [
+        pytest.param(build_record("journalSession", ciphertext=CIPHERTEXT.ljust(100_000, "A")), id="note"),
+        pytest.param(
+            build_record("habit", scheduleHistory=[{"startDate": DATE, "weekdays": list(range(7))}] * 2000),
+            id="habit",
+        ),
+    ],
+)
+async def test_large_records_are_split_into_pages_of_two_megabytes(member_client, large_record):
+    for index in range(30):
+        await push_records(member_client, large_record | {"id": f"record-{index}"})
+
+    response = await member_client.get("/sync")
+    last_page = await pull_page(member_client, response.json()["cursor"])
+
+    assert len(response.content) < 2_000_000
+    assert len(response.json()["records"] + last_page["records"]) == 30
 
 
 async def test_record_edited_between_pages_arrives_on_a_later_page(member_client, monkeypatch):

@@ -12,8 +12,10 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from pebblestep import health
 from pebblestep.accounts.router import router as accounts_router
 from pebblestep.auth.router import router as auth_router
+from pebblestep.auth.tokens import load_token_key
 from pebblestep.billing.router import router as billing_router
 from pebblestep.body_limit import BodyLimitMiddleware
+from pebblestep.cache_control import NoStoreMiddleware
 from pebblestep.context import AppContext
 from pebblestep.database import create_engine
 from pebblestep.errors import ErrorResponse, register_error_handlers
@@ -53,8 +55,10 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
-    for router in (health.router, auth_router, accounts_router, billing_router, sync_router, journal_router):
+    # Routes are matched in order, and nearly every request is a sync.
+    for router in (sync_router, health.router, auth_router, accounts_router, billing_router, journal_router):
         app.include_router(router)
     return app
 
@@ -66,7 +70,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         settings=settings,
         services=services,
         engine=engine,
+        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        token_key=load_token_key(settings.token_secret.get_secret_value()),
         field_cipher=FieldCipher(settings.data_encryption_secret.get_secret_value()),
         change_listener=ChangeListener(settings.database_url),
         session_rate_limiter=InMemoryRateLimiter(

@@ -15,7 +15,6 @@ from pebblestep.app import create_api
 from pebblestep.auth.schemas import normalize_email
 from pebblestep.database import DatabaseUnreachableError, open_connection
 from pebblestep.main import create_production_app
-from pebblestep.migration import has_pending_migrations, migrate_database
 from pebblestep.settings import DatabaseSettings, InvalidSettingsError, load_settings
 
 # The only message from a client holds one token.
@@ -49,6 +48,9 @@ def run_command() -> None:
 @click.option("--workers", "worker_count", type=click.IntRange(min=1), default=1, show_default=True)
 def run_server(host: str, port: int, worker_count: int) -> None:
     """Serves the API."""
+    # Each worker process imports this module, and Alembic would add 5 MiB to it.
+    from pebblestep.migration import has_pending_migrations
+
     # Invalid settings fail once here, instead of with a traceback in every worker.
     create_production_app()
     if asyncio.run(has_pending_migrations(get_database_url())):
@@ -69,6 +71,8 @@ def run_server(host: str, port: int, worker_count: int) -> None:
 @run_command.command("migrate")
 def run_migrations() -> None:
     """Upgrades the database schema to this release."""
+    from pebblestep.migration import migrate_database
+
     migrate_database(get_database_url())
 
 

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import Annotated
 
+import jwt
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
@@ -19,7 +20,10 @@ class AppContext:
     settings: Settings
     services: Services
     engine: AsyncEngine
+    # Shares the pool of `engine`. A read through it saves the round trips of BEGIN and ROLLBACK.
+    autocommit_engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    token_key: jwt.Key
     field_cipher: FieldCipher
     change_listener: ChangeListener
     session_rate_limiter: InMemoryRateLimiter

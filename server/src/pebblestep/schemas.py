@@ -13,7 +13,8 @@ class ApiModel(BaseModel):
 
 def format_timestamp(value: datetime) -> str:
     """Matches JavaScript's `toISOString`, so a client can compare timestamps as strings."""
-    return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    utc_value = value.astimezone(UTC)
+    return f"{utc_value.date().isoformat()}T{utc_value.time().isoformat('milliseconds')}Z"
 
 
 Timestamp = Annotated[

@@ -1,8 +1,8 @@
 """Starts, checks, extends and revokes auth sessions."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from pebblestep.accounts.models import AccountTombstone, User
 from pebblestep.auth.models import AuthSession
@@ -11,6 +11,8 @@ from pebblestep.auth.tokens import TOKEN_LIFETIMES, TokenClaims, TokenKind, crea
 from pebblestep.context import AppContext
 from pebblestep.errors import AccountDeletedError, ApiError
 from pebblestep.sync.notifications import build_notify_call
+
+SESSION_USER_QUERY = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
 async def start_auth_session(context: AppContext, email: str) -> TokenPair:
@@ -32,21 +34,21 @@ def accept_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaim
     return claims
 
 
-async def create_rejection_error(session: AsyncSession, claims: TokenClaims) -> ApiError:
-    if await session.get(AccountTombstone, claims.user_id):
+async def create_rejection_error(connection: AsyncConnection, claims: TokenClaims) -> ApiError:
+    if await connection.scalar(select(AccountTombstone.id).filter_by(id=claims.user_id)):
         return AccountDeletedError()
     return ApiError(401, "invalid_token", "The token has expired or its session was revoked")
 
 
 async def authenticate_user(context: AppContext, claims: TokenClaims) -> User:
+    """Runs on every request, so it avoids the cost of an ORM session."""
     now = context.services.clock.get_time()
-    async with context.session_factory() as session:
-        user = await session.scalar(
-            select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
-        )
-        if user is None or claims.expires_at <= now:
-            raise await create_rejection_error(session, claims)
-        return user
+    async with context.autocommit_engine.connect() as connection:
+        result = await connection.execute(SESSION_USER_QUERY, {"auth_session_id": claims.auth_session_id})
+        row = result.mappings().one_or_none()
+        if row is None or claims.expires_at <= now:
+            raise await create_rejection_error(connection, claims)
+    return User(**row)
 
 
 async def extend_auth_session(context: AppContext, claims: TokenClaims) -> TokenPair:
@@ -55,7 +57,7 @@ async def extend_auth_session(context: AppContext, claims: TokenClaims) -> Token
     async with context.session_factory.begin() as session:
         auth_session = await session.get(AuthSession, claims.auth_session_id, with_for_update=True)
         if auth_session is None or claims.expires_at <= now:
-            raise await create_rejection_error(session, claims)
+            raise await create_rejection_error(await session.connection(), claims)
         auth_session.expires_at = now + TOKEN_LIFETIMES["refresh"]
     return create_token_pair(context, auth_session)
 

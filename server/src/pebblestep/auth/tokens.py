@@ -28,8 +28,8 @@ class TokenClaims:
     expires_at: datetime
 
 
-def load_signing_key(context: AppContext) -> jwt.Key:
-    return jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
+def load_token_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, ALGORITHM)
 
 
 def encode_token(context: AppContext, auth_session: AuthSession, kind: TokenKind) -> str:
@@ -39,7 +39,7 @@ def encode_token(context: AppContext, auth_session: AuthSession, kind: TokenKind
         "aud": kind,
         "exp": context.services.clock.get_time() + TOKEN_LIFETIMES[kind],
     }
-    return jwt.encode(claims, load_signing_key(context), ALGORITHM)
+    return jwt.encode(claims, context.token_key, ALGORITHM)
 
 
 def create_token_pair(context: AppContext, auth_session: AuthSession) -> TokenPair:
@@ -54,7 +54,7 @@ def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaim
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(context),
+            context.token_key,
             algorithms=[ALGORITHM],
             audience=kind,
             options={"verify_exp": False},

@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import Function, func
+from sqlalchemy import Function, SQLColumnExpression, Text, Uuid, cast, func, type_coerce
 
 from pebblestep.database import CONNECT_TIMEOUT_SECONDS
 
@@ -20,9 +20,9 @@ HEARTBEAT_INTERVAL_SECONDS = 30
 RECONNECT_DELAY_SECONDS = 1
 
 
-def build_notify_call(user_id: UUID) -> Function[Any]:
+def build_notify_call(user_id: UUID | SQLColumnExpression[UUID]) -> Function[Any]:
     """PostgreSQL delivers the notification on commit and discards it on rollback."""
-    return func.pg_notify(CHANNEL_NAME, str(user_id))
+    return func.pg_notify(CHANNEL_NAME, cast(type_coerce(user_id, Uuid), Text))
 
 
 class ChangeListener:

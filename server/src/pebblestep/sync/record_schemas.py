@@ -2,11 +2,20 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, StrictBool, StrictInt, ValidationInfo, field_validator, model_validator
+from pydantic import (
+    ConfigDict,
+    Field,
+    StrictBool,
+    StrictInt,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
 
 from pebblestep.schemas import ApiModel, CalendarDate, StorableText, Timestamp
 
 MAX_CIPHERTEXT_LENGTH = 100_000
+MAX_SCHEDULE_PERIOD_BYTES = 54
 
 Identifier = Annotated[str, Field(pattern=r"^[A-Za-z0-9_:-]{1,80}$")]
 # `fail_fast` stops at a list's first invalid item. Reporting all of them in a large body takes seconds.
@@ -29,6 +38,10 @@ class Record(ApiModel):
     updated_at: Timestamp
     deleted: bool
 
+    def estimate_large_field_bytes(self) -> int:
+        """Returns the JSON size of the fields that can exceed a few kilobytes."""
+        return 0
+
 
 class NaturalIdRecord(Record):
     """Its id derives from its fields, so the same action on two offline phones is one record."""
@@ -47,6 +60,9 @@ class EndToEndEncryptedRecord(Record):
     ciphertext: Ciphertext | None
 
     _validate_ciphertext = field_validator("ciphertext")(require_value_unless_deleted)
+
+    def estimate_large_field_bytes(self) -> int:
+        return len(self.ciphertext or "")
 
 
 class MoodEntry(EndToEndEncryptedRecord, NaturalIdRecord):
@@ -83,6 +99,9 @@ class SafetyPlanItem(EndToEndEncryptedRecord):
 class SchedulePeriod(ApiModel):
     """The active weekdays from `startDate` until the next period. A pause has no weekdays."""
 
+    # Stored as JSON, which a pull returns unchanged.
+    model_config = ConfigDict(serialize_by_alias=True)
+
     start_date: CalendarDate
     weekdays: Weekdays
 
@@ -99,6 +118,9 @@ class Habit(Record):
     shows_name_in_reminder: bool
 
     _validate_name = field_validator("name")(require_value_unless_deleted)
+
+    def estimate_large_field_bytes(self) -> int:
+        return len(self.schedule_history) * MAX_SCHEDULE_PERIOD_BYTES
 
 
 class HabitCheck(NaturalIdRecord):

@@ -52,7 +52,7 @@ def encode_row(cipher: FieldCipher, user_id: UUID, record: Record) -> dict[str, 
     return row
 
 
-def decode_row(cipher: FieldCipher, user_id: UUID, type_name: str, row: Mapping[Any, Any]) -> dict[str, Any]:
+def decode_row(cipher: FieldCipher, user_id: UUID, type_name: str, row: Mapping[str, Any]) -> dict[str, Any]:
     """Returns the record fields of `row`."""
     fields = {**row, "type": type_name}
     stored_value = fields.pop("encrypted_fields", None)

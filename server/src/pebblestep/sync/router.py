@@ -2,7 +2,8 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket
+from fastapi import APIRouter, Query, Response, WebSocket
+from pydantic_core import to_json
 
 from pebblestep.auth.dependencies import CurrentUser
 from pebblestep.context import Context
@@ -18,12 +19,15 @@ async def push_records(body: PushRequest, user: CurrentUser, context: Context) -
     await service.store_records(context, user.id, body.records)
 
 
-@router.get("")
+@router.get("", response_model=PullResponse)
 async def pull_records(
     user: CurrentUser, context: Context, since: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None
-) -> PullResponse:
+) -> Response:
     cursor = parse_cursor(since) if since else Cursor(user.sync_epoch, revision=0)
-    return await service.list_changes(context, user, cursor)
+    page = await service.list_changes(context, user, cursor)
+    PullResponse.model_validate(page, by_name=False, extra="forbid")
+    # Serialising the validated model would format every timestamp again, which doubles the time of a pull.
+    return Response(to_json(page), media_type="application/json")
 
 
 @router.websocket("/events")
