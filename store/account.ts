@@ -59,7 +59,7 @@ export async function openAccount(
   const profile = await loadProfileStore(storage.settings, async () => signInProfile ?? api.getProfile());
   const localSettings = await loadLocalSettingsStore(storage.settings, reportStorageError);
   const repository = await RecordRepository.open(storage, services.clock);
-  const codec = createRecordCodec(userId, keyring);
+  const codec = createRecordCodec(userId, keyring, () => profile.state.getState().keyId);
   const sync = createSyncClient({ api, clock: services.clock, codec, repository });
 
   return {

@@ -36,6 +36,17 @@ describe('a first phone that pulls a record under a second phone’s new key', (
   });
 });
 
+it('writes under the account’s key after an unlock, so the first phone reads the entry', async () => {
+  const firstPhone = await createMemberPhone();
+  const secondPhone = await addPhoneWithoutKey(firstPhone);
+  await unlockWithRecoveryKey(secondPhone.member, getRecoveryKey(firstPhone));
+
+  await secondPhone.member.saveRecords(() => [ENTRY]);
+  await syncPhones(secondPhone, firstPhone);
+
+  expect(listPhoneRecords(firstPhone, 'moodEntry')).toMatchObject([ENTRY]);
+});
+
 it.each([1, 2])('finishes an unlock at the launch after a kill at write %i', async (writeCount) => {
   const firstPhone = await createMemberPhone({ records: [ENTRY] });
   const phone = await addPhoneWithoutKey(firstPhone);

@@ -19,7 +19,7 @@ export interface UserKey {
 export interface Keyring {
   listKeys(): readonly UserKey[];
   findKey(keyId: string | null | undefined): UserKey | undefined;
-  /** The first key, which encrypts everything that this phone writes. Throws on an empty keyring. */
+  /** The first key, which encrypts this phone's storage. Throws on an empty keyring. */
   getPrimaryKey(): UserKey;
   addKey(key: UserKey): Promise<void>;
   generateKeyIfEmpty(): Promise<void>;

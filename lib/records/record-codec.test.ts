@@ -9,10 +9,8 @@ const [{ wireRecord: moodEntry }] = fixture.records;
 
 async function createCodec(userId = fixture.userId) {
   const { keys } = await parseRecoveryKeys(nodeCipher, fixture.recoveryKey, [fixture.keyId]);
-  return createRecordCodec(userId, {
-    findKey: (keyId) => keys.find(({ id }) => id === keyId),
-    getPrimaryKey: () => keys[0],
-  });
+  const keyring = { findKey: (keyId) => keys.find(({ id }) => id === keyId), getPrimaryKey: () => keys[0] };
+  return createRecordCodec(userId, keyring, () => fixture.keyId);
 }
 
 it.each(fixture.records)(

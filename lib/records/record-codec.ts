@@ -10,6 +10,7 @@ const CIPHERTEXT_VERSION = 'v1';
 type PrivateWireRecord = Extract<WireRecord, { type: PrivateRecord['type'] }>;
 
 export interface RecordCodec {
+  /** New content is encrypted with the account's key if this phone has it. */
   encodeRecord(record: AppRecord): Promise<WireRecord>;
   /** A ciphertext that does not decrypt gives a locked record. */
   decodeRecord(record: WireRecord): Promise<AppRecord>;
@@ -23,7 +24,11 @@ function isPrivateWireRecord(record: WireRecord): record is PrivateWireRecord {
   return RECORD_TYPE_DEFINITIONS[record.type].isEndToEndEncrypted === true;
 }
 
-export function createRecordCodec(userId: string, keyring: Keyring): RecordCodec {
+export function createRecordCodec(
+  userId: string,
+  keyring: Keyring,
+  getAccountKeyId: () => string | null,
+): RecordCodec {
   function getAdditionalData({ type, id }: AppRecord | WireRecord): string {
     return `${userId}/${type}/${id}`;
   }
@@ -46,7 +51,8 @@ export function createRecordCodec(userId: string, keyring: Keyring): RecordCodec
       const { content, keyId, ciphertext = null, ...fields } = record;
       if (content === null) return { ...fields, ciphertext };
 
-      const key = keyring.findKey(keyId) ?? keyring.getPrimaryKey();
+      // A pulled version keeps its key, because the phone that wrote it may have no other.
+      const key = keyring.findKey(keyId) ?? keyring.findKey(getAccountKeyId()) ?? keyring.getPrimaryKey();
       const payload = await key.cipherKey.encryptText(JSON.stringify(content), getAdditionalData(record));
       return { ...fields, ciphertext: `${CIPHERTEXT_VERSION}.${key.id}.${payload}` };
     },

@@ -17,7 +17,7 @@ export function reviseRecord(
   if (record.deleted) return { ...record, ...RECORD_TYPE_DEFINITIONS[record.type].erasedFields } as AppRecord;
   if (!isPrivateRecord(record) || record.content === null) return record;
 
-  // New content belongs to this phone's primary key.
+  // New content does not inherit the previous version's key.
   const { ciphertext, keyId, ...fields } = record;
   const previousContent = previous && isPrivateRecord(previous) ? previous.content : null;
   return { ...fields, content: { ...previousContent, ...record.content } } as AppRecord;

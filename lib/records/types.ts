@@ -7,7 +7,7 @@ type Decrypted<Wire, Content> = Omit<Wire, 'ciphertext'> & {
   content: Content | null;
   /** The ciphertext of a locked record, as it arrived. */
   ciphertext?: string;
-  /** The key that another phone encrypted this version with, if it is not this phone's primary key. */
+  /** The key that this version was encrypted with, if it is not this phone's primary key. */
   keyId?: string;
 };
 
