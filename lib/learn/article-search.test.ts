@@ -13,6 +13,16 @@ describe('searchArticles', () => {
     expect(searchIds('HYPERFOC')).toEqual(['strengths']);
   });
 
+  it.each([
+    ['meds', 'medicine-safety'],
+    ['procrastination', 'one-small-step'],
+    ['angry', 'big-feelings'],
+    ['kids', 'parents-and-carers'],
+    ['burnout', 'self-compassion'],
+  ])('finds the keyword "%s"', (query, expectedId) => {
+    expect(searchIds(query)).toContain(expectedId);
+  });
+
   it('requires every word, in any order', () => {
     expect(searchIds(' doubling  body ')).toEqual(['working-beside-someone']);
   });

@@ -14,7 +14,7 @@ function splitWords(text: string): string[] {
 }
 
 const getSearchIndex = memoizeByReference((article: Article) => ({
-  titleWords: splitWords(`${article.title} ${article.summary}`),
+  titleWords: [article.title, article.summary, ...(article.keywords ?? [])].flatMap(splitWords),
   bodyWords: splitWords(getBodyText(article)),
 }));
 

@@ -25,6 +25,8 @@ export interface Article {
   icon: string;
   title: string;
   summary: string;
+  /** Search terms that the title and summary lack. */
+  keywords?: string[];
   /** Set on an article that mentions suicide or self-harm. */
   crisisCardPosition?: 'start' | 'end';
   sections: ArticleSection[];
