@@ -3,7 +3,6 @@ import { SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
-import { CrashScreen } from '@/components/app/CrashScreen';
 import { useAppFonts } from '@/components/app/use-app-fonts';
 import { useSessionState } from '@/components/hooks/use-app-stores';
 import { useNavigationTheme } from '@/components/navigation/use-navigation-theme';

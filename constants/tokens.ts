@@ -47,5 +47,6 @@ export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   reading: 1.9,
 };
 
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 export const PRESSED_SCALE = 0.96;
 export const DURATION_MS = { press: 80, card: 220, sheetIn: 320, sheetOut: 220, celebration: 400 } as const;

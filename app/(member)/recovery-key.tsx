@@ -69,7 +69,7 @@ export default function RecoveryKeyScreen(): ReactNode {
   return (
     <Screen header={<TopBar title={RECOVERY_STRINGS.title} />} footer={footer}>
       <PageIntro icon="key-outline" tone="success" title={STRINGS.title}>
-        {STRINGS.message}
+        {keys.length > 1 ? STRINGS.multipleKeysMessage : STRINGS.message}
       </PageIntro>
       {keys.map((key, index) => (
         <Fragment key={key.id}>

@@ -43,4 +43,4 @@ export function QuestionsField({ text, onChange, ref }: QuestionsFieldProps): Re
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 116 }, hint: { flex: 1 } });
+const styles = StyleSheet.create({ input: { minHeight: 116 } });

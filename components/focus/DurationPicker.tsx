@@ -33,6 +33,7 @@ export function DurationPicker({ label, minutes, range, presets, onChange }: Dur
             icon="remove"
             label={STRINGS.formatDecrease(label)}
             variant="tonal"
+            isRepeatable
             disabled={minutes <= range.min}
             onPress={() => onChange(minutes - 1)}
           />
@@ -43,6 +44,7 @@ export function DurationPicker({ label, minutes, range, presets, onChange }: Dur
             icon="add"
             label={STRINGS.formatIncrease(label)}
             variant="tonal"
+            isRepeatable
             disabled={minutes >= range.max}
             onPress={() => onChange(minutes + 1)}
           />

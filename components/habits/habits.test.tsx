@@ -86,6 +86,7 @@ describe('the list', () => {
     expect(getHabits(phone)).toHaveLength(1);
 
     await user.press(getButton('Delete habit'));
+    await waitForDuration();
     expect(getHabits(phone)).toEqual([]);
   });
 });

@@ -31,6 +31,7 @@ export function ChatComposer({
   onSend,
 }: ChatComposerProps): ReactNode {
   const placeholder = useHasLargeText() ? STRINGS.input : STRINGS.placeholder;
+  const formatTooLong = isCompact ? STRINGS.formatShortTooLong : STRINGS.formatTooLong;
   const excessLength = countCodePoints(text) - MAX_MESSAGE_LENGTH;
   const canSend = !isAtLimit && !isWaitingForReply && parseJournalText(text, MAX_MESSAGE_LENGTH) !== null;
   return (
@@ -45,7 +46,7 @@ export function ChatComposer({
       editable={!isAtLimit}
       aria-disabled={isAtLimit}
       multiline
-      errorMessage={excessLength > 0 ? STRINGS.formatTooLong(excessLength) : null}
+      errorMessage={excessLength > 0 ? formatTooLong(excessLength) : null}
       trailing={
         <RoundButton
           icon="arrow-up"

@@ -33,7 +33,7 @@ import { OpeningPrompts } from './OpeningPrompts';
 import { ReplyErrorNotice } from './ReplyErrorNotice';
 import { setJournalMode } from './journal-navigation';
 import { useHasCrisisLanguage } from './use-has-crisis-language';
-import { useRemainingMessageCount, useSessionMessages } from './use-journal';
+import { useHasRecentCrisisMessage, useRemainingMessageCount, useSessionMessages } from './use-journal';
 
 /** A shorter window has too little room for the conversation once the keyboard is open or text is large. */
 const MIN_FULL_LAYOUT_HEIGHT = 700;
@@ -49,6 +49,7 @@ export function ChatView(): ReactNode {
   const [{ text, pendingMessage }] = useLocalSetting(CHAT_DRAFT);
   const replyError = useStore(member.journal.state, (state) => state.replyError);
   const isCrisisDraft = useHasCrisisLanguage(text);
+  const hasRecentCrisisMessage = useHasRecentCrisisMessage();
   const hasLargeText = useHasLargeText();
   const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
@@ -58,6 +59,7 @@ export function ChatView(): ReactNode {
   const messages = isWaitingForReply ? [...storedMessages, pendingMessage] : storedMessages;
   const crisisMessage = isCrisisDraft ? undefined : findCrisisMessage(messages);
   const isAtLimit = remainingCount === 0;
+  const showsCrisisNotice = isCrisisDraft || (isAtLimit && hasRecentCrisisMessage && !crisisMessage);
   const error = isOnline ? replyError : 'offline';
   const isHeaderHidden = isShortWindow && isKeyboardVisible;
   const isFooterCompact = isShortWindow && (isKeyboardVisible || hasLargeText);
@@ -83,9 +85,12 @@ export function ChatView(): ReactNode {
   const notices = (
     <>
       {isWaitingForReply && <PendingReplyBubble />}
-      {isCrisisDraft && <CrisisCard />}
+      {showsCrisisNotice && <CrisisCard />}
       {isAtLimit && (
-        <LimitNotice hasUpgradeLink={!isCrisisDraft && !crisisMessage} onWriteNote={continueAsNote} />
+        <LimitNotice
+          hasUpgradeLink={!isCrisisDraft && !crisisMessage && !hasRecentCrisisMessage}
+          onWriteNote={continueAsNote}
+        />
       )}
       {!isAtLimit && error && <ReplyErrorNotice error={error} onWriteNote={continueAsNote} />}
       {isFooterCompact && !isKeyboardVisible && <DisclaimerFooter isShort />}
@@ -126,7 +131,7 @@ export function ChatView(): ReactNode {
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyChat}>
           {notices}
-          {isAtLimit && !isCrisisDraft && (
+          {isAtLimit && !showsCrisisNotice && (
             <IllustratedMessage title={STRINGS.limit.emptyTitle} message={STRINGS.limit.emptyMessage} />
           )}
           {!isAtLimit && !isCrisisDraft && <OpeningPrompts draftText={text} onSelect={startFromPrompt} />}

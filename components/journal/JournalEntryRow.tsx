@@ -1,5 +1,5 @@
 /** One chat or note in the history list. */
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useDayName } from '@/components/hooks/use-day-name';
@@ -18,7 +18,13 @@ const TILES = {
   locked: { icon: 'lock-closed-outline', tone: 'neutral' },
 } as const;
 
-export function JournalEntryRow({ entry, query }: { entry: JournalEntry; query: string }): ReactNode {
+export const JournalEntryRow = memo(function JournalEntryRow({
+  entry,
+  query,
+}: {
+  entry: JournalEntry;
+  query: string;
+}): ReactNode {
   const getDayName = useDayName();
   const { formatTime } = useDateFormatter();
   const { id, kind, date, createdAt } = entry.session;
@@ -36,4 +42,4 @@ export function JournalEntryRow({ entry, query }: { entry: JournalEntry; query: 
       onPress={() => openJournalEntry(id)}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 /** The Journal tab in "Just write" mode. It needs no consent, connection or remaining message. */
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { CrisisCard } from '@/components/help/CrisisCard';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
@@ -70,5 +70,3 @@ export function NoteView(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ privacy: { flex: 1 } });

@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 
 import { useDeviceState } from '@/components/hooks/use-app-stores';
 import { useIsPremium, useLocalSetting, useMember, useRecords } from '@/components/hooks/use-member';
-import { listSessionMessages } from '@/lib/journal/journal-sessions';
+import { getIsoMonth, listDatesEndingOn } from '@/lib/app-date';
+import { findCrisisMessage, listSessionMessages } from '@/lib/journal/journal-sessions';
 import { getRemainingMessageCount } from '@/lib/journal/message-limit';
 import type { JournalMessage } from '@/lib/records/types';
 import { refreshUsage, USAGE_REPORT } from '@/store/journal-usage';
@@ -24,6 +25,22 @@ export function useSessionMessages(sessionId: string | undefined): JournalMessag
   return useMemo(
     () => (sessionId ? listSessionMessages(collection, sessionId) : []),
     [collection, sessionId],
+  );
+}
+
+/** True if a chat or note of today or yesterday, ended or not, contains crisis language. */
+export function useHasRecentCrisisMessage(): boolean {
+  const today = useDeviceState(({ appDate }) => appDate);
+  const sessions = useRecords(({ journalSession }) => journalSession);
+  const messages = useRecords(({ journalMessage }) => journalMessage);
+  return useMemo(
+    () =>
+      listDatesEndingOn(today, 2)
+        .flatMap((date) =>
+          [...(sessions.get(getIsoMonth(date))?.values() ?? [])].filter((session) => session.date === date),
+        )
+        .some(({ id }) => findCrisisMessage(listSessionMessages(messages, id))),
+    [messages, sessions, today],
   );
 }
 

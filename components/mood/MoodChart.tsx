@@ -6,6 +6,7 @@ import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useDayName } from '@/components/hooks/use-day-name';
 import { MoodFace } from '@/components/ui/MoodFace';
+import { Tag } from '@/components/ui/Tag';
 import { useTheme } from '@/components/ui/theme';
 import { MOOD_SCORE_LABELS, MOOD_STRINGS } from '@/constants/strings/mood';
 import { SPACING, TYPOGRAPHY } from '@/constants/tokens';
@@ -100,6 +101,11 @@ export function MoodChart({
             </SvgText>
           ))}
         </Svg>
+        {spokenPoints.length === 0 && (
+          <View style={styles.emptyLabel}>
+            <Tag label={MOOD_STRINGS.history.emptyChart} tone="neutral" />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -109,4 +115,11 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACING.sm },
   faces: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-around' },
   plot: { flex: 1 },
+  emptyLabel: {
+    position: 'absolute',
+    width: '100%',
+    height: PLOT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

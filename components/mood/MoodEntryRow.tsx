@@ -1,6 +1,6 @@
 /** One check-in in the history list. */
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useDayName } from '@/components/hooks/use-day-name';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,7 +9,7 @@ import type { MoodEntry } from '@/lib/records/types';
 
 import { MoodEntryFace } from './MoodEntryFace';
 
-export function MoodEntryRow({ entry }: { entry: MoodEntry }): ReactNode {
+export const MoodEntryRow = memo(function MoodEntryRow({ entry }: { entry: MoodEntry }): ReactNode {
   const getDayName = useDayName();
   const { date, slot, content } = entry;
   return (
@@ -21,4 +21,4 @@ export function MoodEntryRow({ entry }: { entry: MoodEntry }): ReactNode {
       onPress={() => router.navigate({ pathname: '/mood/log', params: { date, slot } })}
     />
   );
-}
+});

@@ -35,4 +35,4 @@ export function MoodNoteField({ note, onChange }: { note: string; onChange(note:
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 92 }, privacy: { flex: 1 } });
+const styles = StyleSheet.create({ input: { minHeight: 92 } });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDayPeriod } from '@/components/hooks/use-day-period';
 import { useMember, useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -81,6 +82,7 @@ function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
 export function MoodPrompt(): ReactNode {
   const member = useMember();
   const currentSlot = useCurrentSlot();
+  const dayPeriod = useDayPeriod();
   const hasLargeText = useHasLargeText();
   const entry = useRecords(({ moodEntry }) => findMoodEntry(moodEntry, currentSlot));
 
@@ -89,7 +91,7 @@ export function MoodPrompt(): ReactNode {
     <Card style={styles.promptCard}>
       <View style={styles.row}>
         <AppText role="heading" variant="section" style={styles.fill}>
-          {STRINGS.formatQuestion(currentSlot.slot)}
+          {STRINGS.questions[dayPeriod]}
         </AppText>
         <HistoryLink isCompact={hasLargeText} />
       </View>

@@ -83,6 +83,7 @@ export function MoodYearCard(): ReactNode {
           icon="chevron-back"
           label={STRINGS.previousYear}
           variant="tonal"
+          isRepeatable
           size={36}
           disabled={year <= firstYear}
           onPress={() => setYear(year - 1)}
@@ -91,6 +92,7 @@ export function MoodYearCard(): ReactNode {
           icon="chevron-forward"
           label={STRINGS.nextYear}
           variant="tonal"
+          isRepeatable
           size={36}
           disabled={year >= currentYear}
           onPress={() => setYear(year + 1)}

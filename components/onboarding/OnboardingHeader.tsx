@@ -2,10 +2,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HelpButton } from '@/components/navigation/HelpButton';
 import { TopBar } from '@/components/navigation/TopBar';
 import { createThemedStyles } from '@/components/ui/theme';
 import { ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 
 const STEPS = ['disclaimer', 'age', 'email', 'code'] as const;
 
@@ -13,7 +14,7 @@ export function OnboardingHeader({ step }: { step: (typeof STEPS)[number] }): Re
   const styles = useStyles();
   const stepIndex = STEPS.indexOf(step);
   return (
-    <TopBar>
+    <TopBar trailing={<HelpButton />}>
       <View
         accessible
         role="img"
@@ -29,7 +30,7 @@ export function OnboardingHeader({ step }: { step: (typeof STEPS)[number] }): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  steps: { flexDirection: 'row', gap: 6, marginLeft: SPACING.xs, marginRight: MIN_TOUCH_TARGET },
+  steps: { flexDirection: 'row', gap: 6, marginHorizontal: SPACING.xs },
   step: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reachedStep: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,6 @@
 /** One recovery key in groups of four characters. */
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +8,12 @@ import { SPACING } from '@/constants/tokens';
 import type { UserKey } from '@/lib/keys/keyring';
 import { listRecoveryKeyGroups } from '@/lib/keys/recovery-key';
 
+/** The narrowest window that fits four groups in a row at 100% text size. */
+const MIN_FOUR_COLUMN_WIDTH = 320;
+
 export function RecoveryKeyCard({ userKey }: { userKey: UserKey }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width < MIN_FOUR_COLUMN_WIDTH * fontScale ? 2 : 4;
   return (
     <Card style={styles.card}>
       {listRecoveryKeyGroups(userKey).map((group, index) => (
@@ -19,7 +24,7 @@ export function RecoveryKeyCard({ userKey }: { userKey: UserKey }): ReactNode {
           aria-label={[...group].join(' ')}
           variant="section"
           isCentered
-          style={styles.group}
+          style={[styles.group, { minWidth: `${100 / columnCount}%` }]}
         >
           {group}
         </AppText>
@@ -30,5 +35,5 @@ export function RecoveryKeyCard({ userKey }: { userKey: UserKey }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: SPACING.xs },
-  group: { minWidth: '25%', letterSpacing: 1 },
+  group: { letterSpacing: 1 },
 });

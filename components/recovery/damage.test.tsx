@@ -58,7 +58,7 @@ describe('a missing key', () => {
     const phone = await createMemberPhone();
     const recoveryKey = getRecoveryKey(phone);
     await saveUnsentRecords(phone, [TASK]);
-    phone.services.secretStorage.values.delete(`keys.${phone.member.userId}`);
+    phone.services.secretStorage.values.delete(`keys.${phone.server.profile.id}`);
     const { user } = await renderPhone(phone);
 
     await user.paste(screen.getByLabelText('Recovery key'), recoveryKey);

@@ -88,10 +88,11 @@ describe('a new phone', () => {
   async function renderNewPhone(records = [ENTRY]) {
     const firstPhone = await createMemberPhone({ records });
     await syncPhones(firstPhone);
+    const recoveryKey = getRecoveryKey(firstPhone);
     firstPhone.killApp();
     const app = await renderPhone(new TestPhone({ server: firstPhone.server }));
     await runAndSettle(() => app.phone.signIn());
-    return { ...app, recoveryKey: getRecoveryKey(firstPhone) };
+    return { ...app, recoveryKey };
   }
 
   /** Loses the connection after the first of four pages. */

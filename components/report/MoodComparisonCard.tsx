@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { createThemedStyles } from '@/components/ui/theme';
 import { PEBBLE_GRADIENTS } from '@/constants/artwork';
 import { REPORT_STRINGS } from '@/constants/strings/report';
@@ -13,6 +13,8 @@ import { MIN_GROUP_DAY_COUNT, type MoodComparison, type MoodGroup } from '@/lib/
 import { PatternCard } from './PatternCard';
 
 const STRINGS = REPORT_STRINGS.patterns;
+/** Keeps "Housework/Childcare" on one line of a narrow screen. */
+const MAX_LABEL_FONT_SCALE = 1.8;
 
 interface MoodComparisonCardProps<Key extends string> {
   comparison: MoodComparison<Key>;
@@ -84,11 +86,13 @@ export function MoodComparisonCard<Key extends string>({
   text,
 }: MoodComparisonCardProps<Key>): ReactNode {
   return (
-    <PatternCard title={text.title} sentence={describeComparison({ comparison, text })}>
-      {comparison.groups.map((group) => (
-        <MoodBar key={group.key} label={text.labels[group.key]} group={group} />
-      ))}
-    </PatternCard>
+    <MaxFontScaleContext value={MAX_LABEL_FONT_SCALE}>
+      <PatternCard title={text.title} sentence={describeComparison({ comparison, text })}>
+        {comparison.groups.map((group) => (
+          <MoodBar key={group.key} label={text.labels[group.key]} group={group} />
+        ))}
+      </PatternCard>
+    </MaxFontScaleContext>
   );
 }
 

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/breakpoints';
 import { createThemedStyles, useTheme } from '@/components/ui/theme';
 import { DEFAULT_THEME_NAME, PALETTES, THEME_NAMES, type ThemeName } from '@/constants/palettes';
 import { SETTINGS_STRINGS, THEME_LABELS } from '@/constants/strings/settings';
@@ -20,6 +21,7 @@ const STRINGS = SETTINGS_STRINGS.theme;
 
 function ThemeOption({ themeName }: { themeName: ThemeName }): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { colorScheme } = useTheme();
   const [, savePreferences] = usePreferences();
   const isSelected = useActiveThemeName() === themeName;
@@ -38,7 +40,7 @@ function ThemeOption({ themeName }: { themeName: ThemeName }): ReactNode {
       aria-label={isLocked ? STRINGS.formatLockedLabel(label) : label}
       aria-checked={isSelected}
       onPress={selectTheme}
-      style={styles.option}
+      style={[styles.option, hasLargeText && styles.wideOption]}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>
@@ -76,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
   },
   option: { width: '33.3%', maxWidth: 140, gap: SPACING.xs, paddingHorizontal: 2 },
+  wideOption: { width: '50%' },
   ring: { padding: 2, borderWidth: 3, borderRadius: RADIUS.card + 1, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
   preview: {

@@ -56,7 +56,7 @@ describe('adding a task', () => {
 
   it.each([
     ['a blank title', '   ', 'Type a few words first.'],
-    ['an over-long title', 'a'.repeat(101), 'That’s a little long. Take out 1 character.'],
+    ['an over-long title', 'a'.repeat(101), 'Take out 1 character to make it fit.'],
   ])('explains %s and keeps the input', async (_, title, expectedMessage) => {
     const { user, phone } = await renderApp({ route: '/tasks' });
     await enterText('Add a task', title);

@@ -3,25 +3,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useDayPeriod } from '@/components/hooks/use-day-period';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useHasLargeText, useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import { getWeekday } from '@/lib/app-date';
-import type { DeviceState } from '@/store/device-store';
-
-const NOON_HOUR = 12;
-
-function selectGreeting({ moodSlot, now }: DeviceState): string {
-  const isAfternoon = moodSlot === 'morning' && now.getHours() >= NOON_HOUR;
-  return TODAY_STRINGS.greetings[isAfternoon ? 'afternoon' : moodSlot];
-}
 
 export function TodayHeader(): ReactNode {
   const hasLargeText = useHasLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const greeting = useDeviceState(selectGreeting);
+  const greeting = TODAY_STRINGS.greetings[useDayPeriod()];
   const { formatLongDate, formatShortDate, formatWeekday } = useDateFormatter();
   const today = useDeviceState(({ appDate }) => appDate);
   const isAfterMidnight = useDeviceState(({ appDate, calendarDate }) => appDate !== calendarDate);

@@ -151,3 +151,9 @@ describe('the first step', () => {
     expect(screen.getByText('A fresh day')).toBeOnTheScreen();
   });
 });
+
+it('does not ask about the morning in the afternoon', async () => {
+  await renderApp({ now: '2027-01-14T13:00' });
+
+  expect(screen.getByRole('heading', { name: 'How’s your day?' })).toBeOnTheScreen();
+});

@@ -49,6 +49,7 @@ export function MonthGrid({
             icon="chevron-back"
             label={COMMON_STRINGS.previousMonth}
             variant="tonal"
+            isRepeatable
             size={36}
             disabled={month <= firstMonth}
             onPress={() => onChangeMonth(shiftMonth(month, -1))}
@@ -57,6 +58,7 @@ export function MonthGrid({
             icon="chevron-forward"
             label={COMMON_STRINGS.nextMonth}
             variant="tonal"
+            isRepeatable
             size={36}
             disabled={month >= lastMonth}
             onPress={() => onChangeMonth(shiftMonth(month, 1))}

@@ -25,7 +25,8 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Notic
   // A primary notice is standing information, not the result of something that just happened.
   useAnnouncement(tone === 'primary' ? null : title);
   return (
-    <Card tone={tone} style={styles.card}>
+    // The neutral tint would vanish against a screen's backdrop.
+    <Card tone={tone === 'neutral' ? undefined : tone} style={styles.card}>
       <HiddenAtLargeText>
         <Icon name={icon} size={22} color={color} />
       </HiddenAtLargeText>

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsNarrowScreen } from './breakpoints';
 import type { Tone } from './theme';
 
 interface PageIntroProps extends PropsWithChildren {
@@ -16,10 +17,16 @@ interface PageIntroProps extends PropsWithChildren {
 }
 
 export function PageIntro({ icon, tone, title, children }: PageIntroProps): ReactNode {
+  // A small phone needs the height for what follows the introduction.
+  const isCompact = useIsNarrowScreen();
   return (
     <View style={styles.intro}>
-      <IconTile icon={icon} tone={tone} size={64} />
-      <AppText role="heading" variant="title" style={styles.title}>
+      {!isCompact && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={tone} size={64} />
+        </View>
+      )}
+      <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
         {title}
       </AppText>
       <AppText color="onSurfaceVariant">{children}</AppText>
@@ -28,6 +35,6 @@ export function PageIntro({ icon, tone, title, children }: PageIntroProps): Reac
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-  title: { marginTop: SPACING.sm },
+  intro: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  icon: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
 });

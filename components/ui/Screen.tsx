@@ -21,7 +21,7 @@ const BACKDROP_HEIGHT = 340;
 const RAISED_TAB_CLEARANCE = 10;
 
 /** The padding of a screen's scrolling content. */
-export const CONTENT_STYLE = {
+const CONTENT_STYLE = {
   flexGrow: 1,
   paddingHorizontal: SPACING.lg,
   paddingTop: SPACING.sm,
@@ -60,8 +60,9 @@ export function Screen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const isInTabs = tabBarHeight !== undefined;
   const bottomInset = isInTabs ? 0 : insets.bottom;
+  const footerClearance = footer && isInTabs ? RAISED_TAB_CLEARANCE : 0;
   // The keyboard covers the tab bar or the home indicator before it reaches the footer.
-  const keyboardOffset = { opened: isInTabs ? tabBarHeight + RAISED_TAB_CLEARANCE : insets.bottom };
+  const keyboardOffset = { opened: (tabBarHeight ?? insets.bottom) + footerClearance };
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? bottomInset : 0 }]}>
@@ -84,7 +85,7 @@ export function Screen({
         <KeyboardAvoidingView
           behavior="padding"
           automaticOffset
-          keyboardVerticalOffset={footer && isInTabs ? footerHeight - RAISED_TAB_CLEARANCE : footerHeight}
+          keyboardVerticalOffset={footerHeight - footerClearance}
           style={styles.body}
         >
           {children}

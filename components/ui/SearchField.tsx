@@ -5,6 +5,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 
 import { RoundButton } from './RoundButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { useHasLargeText } from './breakpoints';
 
 interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'maxLength' | 'containerStyle'> {
   query: string;
@@ -12,11 +13,12 @@ interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'maxLength' | 
 }
 
 export function SearchField({ query, onChange, ...props }: SearchFieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={hasLargeText ? COMMON_STRINGS.search : props.label}
       shape="pill"
       leadingIcon="search-outline"
       enterKeyHint="search"

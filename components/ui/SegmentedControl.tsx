@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { useHasLargeText, useIsNarrowScreen } from './breakpoints';
-import { createThemedStyles, getCardShadow } from './theme';
+import { createThemedStyles, getCardShadow, useTheme } from './theme';
 
 /** Keeps three labels on one row of a narrow screen. */
 const MAX_LABEL_FONT_SCALE = 1.35;
@@ -30,6 +30,8 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const selectedStyle =
+    useTheme().colorScheme === 'dark' ? styles.darkSelectedSegment : styles.selectedSegment;
   const hasLargeText = useHasLargeText();
   const hasIcons = !useIsNarrowScreen() && !hasLargeText;
   return (
@@ -45,7 +47,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !hasLargeText && styles.equalWidth, isSelected && styles.selectedSegment]}
+            style={[styles.segment, !hasLargeText && styles.equalWidth, isSelected && selectedStyle]}
           >
             {option.icon && hasIcons && <Icon name={option.icon} size={17} color={color} />}
             <AppText
@@ -91,5 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     boxShadow: getCardShadow(colors),
   },
+  // A shadow does not show on a dark track.
+  darkSelectedSegment: { backgroundColor: colors.primaryContainer, borderColor: colors.outline },
   label: { flexShrink: 1 },
 }));

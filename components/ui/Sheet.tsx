@@ -91,7 +91,8 @@ export function Sheet({ isOpen, title, onClose, onHidden, children }: SheetProps
               <AppText
                 role="heading"
                 variant="heading"
-                maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.footer}
+                numberOfLines={3}
                 style={styles.title}
               >
                 {title}

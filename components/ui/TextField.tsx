@@ -130,8 +130,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingVertical: SPACING.xs,
   },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  footer: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -24,7 +24,7 @@ export function TextLink({
 }: TextLinkProps): ReactNode {
   return (
     <Touchable aria-label={label} {...props} style={[styles.link, style]}>
-      <AppText variant="label" color={color} style={styles.label}>
+      <AppText variant="label" color={color} isCentered={!trailingIcon} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -5,6 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } fr
 
 import { DURATION_MS, PRESSED_SCALE } from '@/constants/tokens';
 
+import { acceptTap } from './double-tap';
+
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.5;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -14,6 +16,8 @@ export interface TouchableProps extends Omit<
   'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
   onPress(): void;
+  /** For a stepper. Any other control ignores the second half of a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -22,6 +26,7 @@ export function Touchable({
   role = 'button',
   disabled,
   onPress,
+  isRepeatable,
   style,
   ...props
 }: TouchableProps): ReactNode {
@@ -36,7 +41,9 @@ export function Touchable({
       {...props}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (isRepeatable || acceptTap(event)) onPress();
+      }}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: DURATION_MS.press }))}
       onPressOut={() => pressProgress.set(withSpring(0, { duration: DURATION_MS.card }))}
       style={[style, pressStyle]}

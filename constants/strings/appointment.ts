@@ -23,7 +23,7 @@ export const APPOINTMENT_STRINGS = {
   journalHint: 'Private notes and chat summaries, never the chats',
   share: 'Share PDF',
   errorTitle: 'We couldn’t make the PDF',
-  errorMessage: 'Your questions are saved. Check that your phone has some free space, then try again.',
+  errorMessage: 'Your questions are saved. Free up some space, then try again.',
 } as const;
 
 export const SUMMARY_STRINGS = {

@@ -12,7 +12,7 @@ export const BADGE_TEXT = {
     achievement: 'You kept a habit going for 7 days.',
   },
   focus_10: {
-    title: '10 focus',
+    title: '10 sessions',
     goal: 'Let the focus timer run to its end 10 times, on any days you like.',
     achievement: 'You saw 10 focus sessions through.',
   },

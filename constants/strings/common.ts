@@ -17,6 +17,7 @@ export const COMMON_STRINGS = {
   today: 'Today',
   yesterday: 'Yesterday',
   save: 'Save',
+  search: 'Search',
   tryAgain: 'Try again',
   undo: 'Undo',
   loading: 'Loading',

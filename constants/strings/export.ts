@@ -2,7 +2,7 @@
 import { formatCount } from './common';
 
 export const EXPORT_STRINGS = {
-  title: 'Export my data',
+  title: 'Export and import',
   everything: 'Everything, in one file',
   everythingMessage: 'A JSON file that you can keep, or import on any phone. It works offline.',
   exportEverything: 'Export everything',
@@ -10,7 +10,7 @@ export const EXPORT_STRINGS = {
   csv: 'CSV',
   tables: {
     moods: 'Moods',
-    'habit-checks': 'Habit checks',
+    'habit-checks': 'Habit ticks',
     tasks: 'Tasks',
     'focus-sessions': 'Focus sessions',
   },
@@ -28,7 +28,7 @@ export const IMPORT_STRINGS = {
   recordTypes: {
     moodEntry: 'Mood check-ins',
     habit: 'Habits',
-    habitCheck: 'Habit checks',
+    habitCheck: 'Habit ticks',
     task: 'Tasks',
     focusSession: 'Focus sessions',
     dayPlan: 'First steps',

@@ -46,6 +46,7 @@ export const JOURNAL_STRINGS = {
     banner: 'AI · Not medical advice',
     end: 'End and save',
     shortEnd: 'End',
+    formatShortTooLong: (count: number) => `${formatCount(count, 'character')} too many`,
     emptyTitle: 'How was today?',
     emptyMessage: 'A few words are plenty.',
     prompts: [
@@ -60,8 +61,7 @@ export const JOURNAL_STRINGS = {
     waiting: 'Writing a reply…',
     speakers: { user: 'You', ai: 'AI' },
     lockedMessage: 'This message is locked',
-    formatTooLong: (count: number) =>
-      `That’s ${formatCount(count, 'character')} too many. Trim it or split it in two.`,
+    formatTooLong: (count: number) => `Take out ${formatCount(count, 'character')}, or send it in two parts.`,
   },
   errors: {
     offline: {

@@ -17,7 +17,11 @@ export const FEELING_WORDS = {
 export const MOOD_STRINGS = {
   locked: 'Locked',
   prompt: {
-    formatQuestion: (slot: string) => `How’s your ${slot}?`,
+    questions: {
+      morning: 'How’s your morning?',
+      afternoon: 'How’s your day?',
+      evening: 'How’s your evening?',
+    },
     formatTitle: (slotLabel: string) => `${slotLabel} check-in`,
     history: 'History',
     addNote: 'tap to add a note',

@@ -52,7 +52,7 @@ export const ONBOARDING_STRINGS = {
     invalidYear: 'Enter the four digits of your birth year.',
   },
   underAge: {
-    title: 'Accounts are for ages 13 and up',
+    title: 'Accounts are for ages 13\u00A0and\u00A0up',
     message: 'You can still read everything in Learn. It’s even better with a grown-up you trust.',
     openLearn: 'Open Learn',
     retryHint: 'Typed the wrong date? You can try again tomorrow.',

@@ -30,7 +30,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'chatbubble-ellipses-outline',
         title: 'A journal chat, while it replies',
-        text: 'To write a reply or a summary, our server and its AI read the latest 20 messages of that chat. They don’t keep the text. Private notes never go to the AI.',
+        text: 'To write a reply or a summary, our server and its AI read up to 20 messages of that chat. They don’t keep the text. Private notes never go to the AI.',
       },
       {
         icon: 'checkbox-outline',

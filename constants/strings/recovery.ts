@@ -6,8 +6,10 @@ export const RECOVERY_STRINGS = {
   save: {
     title: 'One thing to keep for future you',
     message:
-      'Your moods and journal are locked with this key. You’ll need it on a new phone. We don’t have a copy.',
+      'Your moods, journal and safety plan are locked with this key. You’ll need it on a new phone. We don’t have a copy.',
     hint: 'A password manager is a good home for it. Habits and tasks come back with just your email.',
+    multipleKeysMessage:
+      'Your entries are locked with more than one key, because a phone started without the first. Save them all. We don’t have a copy.',
     formatKeyLabel: (position: number, keyCount: number) => `Key ${position} of ${keyCount}`,
     share: 'Save it somewhere',
     copy: 'Copy',
@@ -21,12 +23,13 @@ export const RECOVERY_STRINGS = {
     saved: 'Saved. Future you says thanks.',
   },
   prompt: {
-    message: 'Save your recovery key, so your moods and journal can move to a new phone.',
+    message: 'Save your recovery key, so your moods, journal and safety plan can move to a new phone.',
     open: 'Show my key',
   },
   enter: {
     title: 'Enter your recovery key',
-    message: 'Your moods and journal are locked with it. Capitals, spaces and dashes don’t matter.',
+    message:
+      'Your moods, journal and safety plan are locked with it. Capitals, spaces and dashes don’t matter.',
     placeholder: 'Paste or type your key',
     hint: 'On your other phone, it’s in Settings, under Recovery key.',
     submit: 'Unlock',
@@ -44,7 +47,7 @@ export const RECOVERY_STRINGS = {
     skip: 'Continue without it',
     skipTitle: 'Continue without your key?',
     skipMessage:
-      'Habits and tasks come back now. Earlier moods and journal entries stay safe but locked, and you can unlock them later in Settings.',
+      'Habits and tasks come back now. Earlier moods, journal entries and your safety plan stay safe but locked, and you can unlock them later in Settings.',
   },
   locked: {
     title: 'Some entries are locked',
@@ -90,10 +93,7 @@ export const RECOVERY_STRINGS = {
     message: 'Everything is safe on this phone. It will sync once you’re signed in.',
     action: 'Sign in',
   },
-  crash: {
-    title: 'Something went wrong on our side',
-    message: 'It wasn’t anything you did, and your saved entries are safe.',
-  },
+
   notFound: {
     title: 'That page isn’t here',
     message: 'The link may be out of date. Let’s go back to the start.',

@@ -11,7 +11,7 @@ export const REMINDER_STRINGS = {
   },
   permissionUndetermined: {
     title: 'Reminders can’t ring on this phone yet',
-    message: 'Your times are saved. Allow notifications to get them here.',
+    message: 'Allow notifications to get your reminders here.',
     action: 'Allow notifications',
   },
   scheduleError: {

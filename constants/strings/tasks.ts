@@ -20,7 +20,7 @@ export const TASK_STRINGS = {
   formatStartFocus: (title: string) => `Start focus on ${title}`,
   titleRequired: 'Type a few words first.',
   formatTitleTooLong: (excessCount: number) =>
-    `That’s a little long. Take out ${formatCount(excessCount, 'character')}.`,
+    `Take out ${formatCount(excessCount, 'character')} to make it fit.`,
   dueDate: {
     label: 'Due date',
     today: 'Today',

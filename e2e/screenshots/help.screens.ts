@@ -30,6 +30,7 @@ test('the Consultation Desk', async ({ page }) => {
   await pressButton(page, 'United States, change country');
   await captureState(page, 'help/region-picker');
   await page.getByRole('radio', { name: 'Somewhere else' }).click();
+  await page.getByText('You don’t have to handle this alone').scrollIntoViewIfNeeded();
   await captureState(page, 'help/unlisted-region');
   await chooseRegion(page, 'JP');
   await captureState(page, 'help/two-emergency-numbers');

@@ -40,6 +40,7 @@ test('changes that have not synced', async ({ page }) => {
   await captureState(page, 'settings/sync-error');
 
   await page.unroute('**/sync');
+  await page.evaluate(() => demo.getMember().sync.syncRecords());
   await page.getByText('Our server couldn’t take 1 change').waitFor();
   await captureState(page, 'settings/rejected-records');
   await pressButton(page, 'Sign out');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { buildTask } from '@/test/builders';
+import { buildDoneTask, buildTask } from '@/test/builders';
 
 import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
@@ -90,4 +90,12 @@ test('waiting tasks and the longest text', async ({ page }) => {
   await captureState(page, 'tasks/return-prompt');
   await pressButton(page, 'Pick one');
   await captureState(page, 'tasks/return-picker');
+});
+
+test('the menu of a completed task with the longest title', async ({ page }) => {
+  await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
+  await saveRecords(page, [buildDoneTask({ title: LONGEST_TITLE })]);
+  await navigateTo(page, '/task/completed');
+  await pressButton(page, /^Write back/);
+  await captureState(page, 'tasks/completed-menu');
 });

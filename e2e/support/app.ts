@@ -1,6 +1,7 @@
 /** Opens the preview and drives it through the Demo controls, which `dev/index.ts` exposes as `demo`. */
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/tokens';
 import type { SampleMemberOptions } from '@/dev/demo-controls';
 
 /** Chromium logs every refused or non-2xx request, including those that a test provokes. */
@@ -65,8 +66,13 @@ export function pullServerRecords(page: Page) {
   return page.evaluate(async () => (await demo.getMember().api.pullRecords(null)).records);
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+let lastPressTimeMs = 0;
+
+/** Waits after the previous press, so that the app does not take the two for a double tap. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.waitForTimeout(Math.max(0, lastPressTimeMs + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+  await page.getByRole('button', { name, exact: true }).click();
+  lastPressTimeMs = Date.now();
 }
 
 export async function pickFile(page: Page, buttonName: RegExp, file) {

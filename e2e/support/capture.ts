@@ -62,6 +62,8 @@ export async function captureState(page: Page, stateName: string, { extraHeight 
     await page.emulateMedia({ colorScheme });
     await emulateFontScale(page, fontScale);
     if (fontScale > 1) {
+      // Some layouts depend on the window height, so the real height is checked too.
+      variantProblems.push(...(await listLayoutProblems(page)));
       variantProblems.push(...(await expandViewport(page, MAX_LARGE_TEXT_HEIGHT + extraHeight * fontScale)));
       // A virtualised list renders more rows in the longer viewport.
       await emulateFontScale(page, fontScale);

@@ -159,6 +159,17 @@ describe('acceptance check 9: crisis words', () => {
     },
   );
 
+  it('offers the card in place of Premium after the chat has ended at the limit', async () => {
+    const { user } = await renderChat({ sentMessageCount: 9 });
+    await sendMessage(user, CRISIS_TEXT);
+
+    await user.press(getButton('End and save'));
+    await user.press(getButton('Back'));
+
+    expect(screen.getByText(CRISIS_CARD_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText(UPGRADE_LINK)).not.toBeOnTheScreen();
+  });
+
   it('shows the card while a private note is written', async () => {
     const { user } = await renderApp({ route: '/journal?mode=note' });
 
@@ -252,7 +263,7 @@ describe('the chat', () => {
 
     await user.paste(getMessageInput(), '🌱'.repeat(2001));
 
-    expect(screen.getByText(/1 character too many/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Take out 1 character,/)).toBeOnTheScreen();
     expect(getButton('Send')).toBeDisabled();
   });
 

@@ -52,6 +52,7 @@ export default function JournalHistoryScreen(): ReactNode {
       <SearchField label={STRINGS.search} query={query} onChange={setQuery} containerStyle={styles.search} />
       <FlatList
         data={results}
+        windowSize={7}
         keyExtractor={({ session }) => session.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listContentStyle}

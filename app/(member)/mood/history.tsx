@@ -50,6 +50,7 @@ export default function MoodHistoryScreen(): ReactNode {
     <Screen header={header} isScrollable={false}>
       <FlatList
         data={entries}
+        windowSize={7}
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <View style={styles.summary}>
