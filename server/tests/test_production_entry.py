@@ -9,6 +9,8 @@ from pebblestep import cli
 from pebblestep.main import create_production_app
 from pebblestep.migration import create_alembic_config
 from tests.helpers import create_client, get_error
+from tests.processes import run_server, sign_up
+from tests.sockets import open_subscription
 
 
 @pytest.fixture(autouse=True)
@@ -98,3 +100,12 @@ def test_serve_refuses_a_database_with_pending_migrations(monkeypatch):
 async def test_production_app_has_no_dev_route(path):
     async with create_client(create_production_app()) as client:
         assert get_error(await client.get(path)) == (404, "not_found")
+
+
+async def test_log_holds_no_client_address(production_environment, smtp_server, capfd):
+    async with run_server(production_environment) as server:
+        tokens = await sign_up(server, smtp_server)
+        async with open_subscription(server.port, tokens):
+            output = capfd.readouterr()
+
+    assert "127.0.0.1" not in output.out + output.err

@@ -19,6 +19,8 @@ from pebblestep.settings import DatabaseSettings, InvalidSettingsError, load_set
 
 # The only message from a client holds one token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# Above the usual 60 seconds of a proxy, so that it never sends a request on a connection being closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
 def get_database_url() -> str:
@@ -61,10 +63,13 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         host=host,
         port=port,
         workers=worker_count,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
         # An access log would record when each IP address uses the journal.
         access_log=False,
+        # At the info level, uvicorn still logs the IP address of each WebSocket.
+        log_level="warning",
     )
 
 

@@ -15,6 +15,7 @@ from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 15
 # Releases the row locks of a server whose host failed in mid-transaction without closing its connection.
 IDLE_TRANSACTION_TIMEOUT = "30s"
 DATABASE_ERRORS = (OSError, PostgresError, DBAPIError, PoolTimeoutError)
@@ -51,6 +52,9 @@ def create_engine(database_url: str) -> AsyncEngine:
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "server_settings": {"idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT},
         },
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after use, and reopening them keeps a busy worker from catching up.
+        max_overflow=0,
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
     )

@@ -8,24 +8,21 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from pebblestep.accounts.models import User
 from pebblestep.auth.service import accept_token, authenticate_user
 from pebblestep.auth.tokens import TokenClaims
-from pebblestep.context import Context
+from pebblestep.context import AppContext, Context
 from pebblestep.errors import ApiError
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_access_claims(context: Context, credentials: BearerCredentials) -> TokenClaims:
+def get_access_claims(context: AppContext, credentials: HTTPAuthorizationCredentials | None) -> TokenClaims:
     if credentials is None:
         raise ApiError(401, "invalid_token", "The Authorization header has no bearer token")
     return accept_token(context, credentials.credentials, "access")
 
 
-AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
-
-
-async def get_current_user(context: Context, claims: AccessClaims) -> User:
+async def get_current_user(context: Context, credentials: BearerCredentials) -> User:
     """Returns a detached row, so the route holds no database connection on entry."""
-    return await authenticate_user(context, claims)
+    return await authenticate_user(context, get_access_claims(context, credentials))
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

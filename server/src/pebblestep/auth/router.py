@@ -1,9 +1,9 @@
 """Sign-in routes."""
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from pebblestep.auth import codes, service
-from pebblestep.auth.dependencies import AccessClaims, ClientHost, get_current_user
+from pebblestep.auth.dependencies import BearerCredentials, ClientHost, get_access_claims
 from pebblestep.auth.schemas import CodeRequest, RefreshRequest, TokenPair, VerifyRequest
 from pebblestep.context import Context
 from pebblestep.errors import ApiError
@@ -29,6 +29,8 @@ async def refresh_tokens(body: RefreshRequest, context: Context) -> TokenPair:
     return await service.extend_auth_session(context, claims)
 
 
-@router.post("/logout", status_code=204, dependencies=[Depends(get_current_user)])
-async def revoke_tokens(claims: AccessClaims, context: Context) -> None:
+@router.post("/logout", status_code=204)
+async def revoke_tokens(credentials: BearerCredentials, context: Context) -> None:
+    claims = get_access_claims(context, credentials)
+    await service.authenticate_user(context, claims)
     await service.revoke_auth_session(context, claims)
