@@ -13,6 +13,7 @@ import {
 } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone, createPhone, TestPhone } from '@/test/test-phone';
 
+import { startAppStores } from './app-stores';
 import { findPreviousAccount } from './previous-account';
 import { IS_REMINDER_SETUP_PENDING } from './session-store';
 
@@ -37,6 +38,36 @@ async function signInToOtherAccount(phone, profile = { email: 'alex@example.com'
   await phone.signIn();
   await advanceTime();
 }
+
+describe('stores that stop in a process that lives on', () => {
+  it('expose no closed member', async () => {
+    const phone = await createMemberPhone();
+
+    phone.killApp();
+
+    expect(phone.session).toEqual({ status: 'loading' });
+  });
+
+  it('expose no member that was still opening', async () => {
+    const phone = await createMemberPhone();
+    phone.stores.session.loadSession();
+
+    phone.killApp();
+    await advanceTime(0);
+
+    expect(phone.session).toEqual({ status: 'loading' });
+  });
+
+  it('save again once they restart', async () => {
+    const phone = await createMemberPhone();
+    phone.killApp();
+
+    startAppStores(phone.stores);
+    await advanceTime(0);
+
+    expect(await phone.member.saveRecords(() => [buildTask()])).toBe(true);
+  });
+});
 
 describe('sign-out', () => {
   it('erases the records and tokens and keeps the key, also offline', async () => {

@@ -119,6 +119,12 @@ export function createSessionStore(environment: Environment): SessionStore {
     await account?.close();
   }
 
+  /** Android can mount the screens again in the same process, and they must not use the closed account. */
+  function unloadSession(): Promise<void> {
+    setState({ status: 'loading' });
+    return closeAccount();
+  }
+
   async function showStorageError(operation: 'read' | 'write', transition: Transition): Promise<void> {
     failedTransition = transition;
     setState({ status: 'storageError', operation });
@@ -279,7 +285,7 @@ export function createSessionStore(environment: Environment): SessionStore {
 
     async closeAccount() {
       // The second call closes an account that a transition in progress is about to open.
-      await Promise.all([closeAccount(), transitionLock.runExclusive(closeAccount)]);
+      await Promise.all([unloadSession(), transitionLock.runExclusive(unloadSession)]);
     },
   };
 }
