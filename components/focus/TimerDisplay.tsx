@@ -7,6 +7,7 @@ import { useRemainingSeconds } from '@/components/hooks/use-remaining-seconds';
 import { AppText } from '@/components/ui/AppText';
 import { Pebble } from '@/components/ui/Pebble';
 import { PebbleStack } from '@/components/ui/PebbleStack';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
 import { SPACING, TYPOGRAPHY } from '@/constants/tokens';
@@ -42,12 +43,13 @@ function RunningClock({ endsAtMs, scale }: { endsAtMs: number; scale: number }):
 }
 
 function Caption({ text }: { text: string }): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <AppText
       variant="caption"
       color="onSurfaceVariant"
       isCentered
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={isNarrowScreen ? 1.1 : 1.3}
       style={styles.caption}
     >
       {text}

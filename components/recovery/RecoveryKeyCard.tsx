@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useIsNarrowScreen } from '@/components/ui/breakpoints';
 import { SPACING } from '@/constants/tokens';
 import type { UserKey } from '@/lib/keys/keyring';
 import { listRecoveryKeyGroups } from '@/lib/keys/recovery-key';
@@ -13,6 +14,7 @@ const MIN_FOUR_COLUMN_WIDTH = 320;
 
 export function RecoveryKeyCard({ userKey }: { userKey: UserKey }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const columnCount = width < MIN_FOUR_COLUMN_WIDTH * fontScale ? 2 : 4;
   return (
     <Card style={styles.card}>
@@ -22,7 +24,7 @@ export function RecoveryKeyCard({ userKey }: { userKey: UserKey }): ReactNode {
           key={index}
           role="img"
           aria-label={[...group].join(' ')}
-          variant="section"
+          variant={isNarrowScreen ? 'bodyStrong' : 'section'}
           isCentered
           style={[styles.group, { minWidth: `${100 / columnCount}%` }]}
         >

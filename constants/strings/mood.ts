@@ -66,7 +66,7 @@ export const MOOD_STRINGS = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     chart: 'Mood chart',
-    emptyChart: 'No check-ins in these days',
+    emptyChart: 'No check-ins to show',
     formatMonthSummary: (month: string, average: string, count: number) =>
       `${month}: average ${average} from ${formatCount(count, 'check-in')}`,
     checkIns: 'Check-ins',
