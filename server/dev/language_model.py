@@ -15,7 +15,7 @@ class Topic:
 
     keyword_pattern: str
     replies: tuple[str, ...]
-    summary: str
+    summary: str = ""
 
 
 CRISIS_TOPIC = Topic(
@@ -46,6 +46,14 @@ MEDICAL_TOPIC = Topic(
 TOPICS = (
     CRISIS_TOPIC,
     MEDICAL_TOPIC,
+    Topic(
+        r"(mum|mom|dad|gran\w*|friend|sister|brother|cat|dog) (just |has )?died|passed away|funeral|grie[fv]",
+        (
+            "I'm so sorry. That's a great deal to carry. Is there someone who can be with you today?",
+            "There's no right way to feel about a loss. Would you like to say a little about them?",
+        ),
+        "You made room for a loss.",
+    ),
     Topic(
         r"lazy|stupid|useless|failure|my fault|ashamed|guilt|hate myself|messed up",
         (
@@ -112,6 +120,8 @@ TOPICS = (
         ),
         "You noticed something that went well, and it counts.",
     ),
+    Topic(r"(hi|hey|hello)\W*$", ("Hello. There's no wrong place to begin. How has today been so far?",)),
+    Topic(r"thank|bye\b|goodnight", ("You're welcome. You can end and save whenever you like.",)),
 )
 GENERAL_REPLIES = (
     "Thank you for putting that into words. What stood out most about it?",
@@ -145,7 +155,7 @@ def choose_reply(messages: list[ChatMessage]) -> str:
 
 def build_summary(messages: list[ChatMessage]) -> str:
     mentioned_topics = {find_topic(message.text) for message in messages if message.role == "user"}
-    sentences = [topic.summary for topic in TOPICS if topic in mentioned_topics]
+    sentences = [topic.summary for topic in TOPICS if topic in mentioned_topics and topic.summary]
     return " ".join(sentences[:MAX_SUMMARY_TOPIC_COUNT]) or GENERAL_SUMMARY
 
 
