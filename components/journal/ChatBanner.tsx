@@ -19,6 +19,9 @@ import type { JournalSession } from '@/lib/records/types';
 import { ConsentPoints } from './ConsentPoints';
 import { openJournalEntry } from './journal-navigation';
 
+/** Keeps the banner and Help on one row of a narrow screen. */
+const MAX_FONT_SCALE_WITH_HELP = 1.1;
+
 interface ChatBannerProps {
   chat: JournalSession | undefined;
   isWaitingForReply: boolean;
@@ -37,7 +40,7 @@ export function ChatBanner({ chat, isWaitingForReply, hasHelpButton }: ChatBanne
   });
 
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE.bar}>
+    <MaxFontScaleContext value={hasHelpButton ? MAX_FONT_SCALE_WITH_HELP : MAX_FONT_SCALE.bar}>
       <View style={styles.row}>
         <Touchable
           aria-label={STRINGS.chat.banner}
