@@ -14,7 +14,7 @@ export type TimeOfDay = string;
 export type MoodSlot = 'morning' | 'evening';
 
 export const DAY_START_HOUR = 4;
-export const EVENING_START_HOUR = 16;
+const EVENING_START_HOUR = 16;
 /** How many earlier days accept a mood entry or a habit check. */
 export const BACKFILL_DAY_COUNT = 3;
 

@@ -1,5 +1,6 @@
-/** Array functions that Hermes lacks. */
+/** Generic functions on lists. */
 
+/** Hermes has no `Map.groupBy`. */
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

@@ -1,4 +1,4 @@
-/** A non-cryptographic string hash, for picks that look random but repeat on every phone. */
+/** A non-cryptographic string hash, for pseudo-random selections that are the same on every phone. */
 
 /** FNV-1a, with one more mixing round so that strings that differ only at the end spread out. */
 export function hashString(text: string): number {

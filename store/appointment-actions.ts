@@ -2,6 +2,7 @@
 import { getAppDate } from '@/lib/app-date';
 import { buildAppointmentSummary, type SummaryOptions } from '@/lib/appointment/summary';
 import { renderSummaryDocument } from '@/lib/appointment/summary-document';
+import { JOURNAL_RECORD_TYPES } from '@/lib/journal/journal-sessions';
 
 import type { Account } from './account';
 import type { LocalSetting } from './local-settings-store';
@@ -14,7 +15,7 @@ export async function shareAppointmentSummary(
   options: SummaryOptions,
 ): Promise<void> {
   try {
-    if (options.includesJournal) await repository.loadRecordTypes(['journalSession', 'journalMessage']);
+    if (options.includesJournal) await repository.loadRecordTypes(JOURNAL_RECORD_TYPES);
   } catch (error) {
     return reportStorageError(error);
   }

@@ -9,7 +9,7 @@ import { createRetryingScheduler } from '@/lib/sync/retrying-scheduler';
 import type { Account } from './account';
 import { type DeviceState, hasReconnected, hasResumed } from './device-store';
 
-/** Lets a run of taps travel as one push. */
+/** Batches consecutive changes into one push. */
 const CHANGE_DEBOUNCE_MS = 500;
 
 /** Also reports the phone's time zone, by which the server resets the journal limit. */

@@ -13,7 +13,7 @@ import type { LocalSetting } from './local-settings-store';
 /** The receipt of a purchase that the server has not answered yet. */
 export const PENDING_RECEIPT: LocalSetting<string | null> = { name: 'pendingReceipt', defaultValue: null };
 
-export type BillingOperation = 'purchase' | 'restore';
+type BillingOperation = 'purchase' | 'restore';
 
 /** `deferred`: the store has charged, and the receipt waits in `PENDING_RECEIPT`. */
 export type BillingOutcome =
@@ -24,8 +24,7 @@ export type BillingOutcome =
   | 'deferred'
   | 'receiptRejected';
 
-export type PlanListing =
-  { status: 'loading' } | { status: 'error' } | { status: 'loaded'; plans: BillingPlan[] };
+type PlanListing = { status: 'loading' } | { status: 'error' } | { status: 'loaded'; plans: BillingPlan[] };
 
 interface BillingState {
   planListing: PlanListing;

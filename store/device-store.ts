@@ -3,10 +3,9 @@ import { dequal } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { formatIsoDate, getAppDate, getMoodSlot, type IsoDate, type MoodSlot } from '@/lib/app-date';
+import { MINUTE_MS } from '@/lib/durations';
 import type { Services } from '@/lib/services';
 import type { LifecycleState, LocaleSettings, Unsubscribe } from '@/lib/services/device';
-
-const MINUTE_MS = 60_000;
 
 interface TimeState {
   /** Refreshed once a minute and on resume. An action reads the `Clock` instead. */

@@ -2,12 +2,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { JOURNAL_STRINGS } from '@/constants/strings/journal';
-import { ApiError, hasErrorCode } from '@/lib/api/api-error';
+import { ApiError, hasErrorCode, isConnectionError } from '@/lib/api/api-error';
 import {
   buildReplyRequest,
   buildSummaryRequest,
   type ChatMessage,
   findOpenChat,
+  JOURNAL_RECORD_TYPES,
   listOrphanedMessages,
   listSessionMessages,
 } from '@/lib/journal/journal-sessions';
@@ -42,7 +43,7 @@ export interface JournalStore {
 }
 
 function classifyReplyError(error: unknown): ReplyError {
-  if (hasErrorCode(error, 'network_unreachable', 'request_timeout')) return 'unreachable';
+  if (isConnectionError(error)) return 'unreachable';
   return hasErrorCode(error, 'sign_in_expired') ? 'signInExpired' : 'unavailable';
 }
 
@@ -58,7 +59,7 @@ export function createJournalStore(account: Account): JournalStore {
   async function loadRecords(): Promise<void> {
     if (state.getState().isLoaded) return;
     try {
-      await repository.loadRecordTypes(['journalSession', 'journalMessage']);
+      await repository.loadRecordTypes(JOURNAL_RECORD_TYPES);
     } catch (error) {
       account.reportStorageError(error);
       return;

@@ -1,6 +1,6 @@
 /**
  * Data that this phone holds for the member's address under another user id. The server lost that
- * account in a restore from backup, or the member deleted it elsewhere, so only they can decide its fate.
+ * account in a restore from backup, or the member deleted it elsewhere, so they choose to transfer or erase it.
  */
 import { loadKeyring } from '@/lib/keys/keyring';
 import { createUserStorage } from '@/lib/storage/encrypted-storage';

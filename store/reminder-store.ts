@@ -1,4 +1,4 @@
-/** Keeps the phone's scheduled reminders in step with the records, and tracks the permission. */
+/** Reconciles the phone's scheduled reminders with the records, and tracks the permission. */
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 

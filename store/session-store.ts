@@ -51,7 +51,7 @@ export interface SessionStore {
   continueWithoutKey(): Promise<void>;
   /** Repeats the action that ended in `storageError`. */
   retryFailedAction(): Promise<void>;
-  /** Sets unreadable values aside, then repeats that action. */
+  /** Quarantines unreadable values, then repeats that action. */
   restoreFromServer(): Promise<void>;
   /** Signs out and erases nothing, for when the user cannot check what is unsent. */
   leaveAccount(): Promise<void>;
@@ -59,6 +59,7 @@ export interface SessionStore {
   signOut(): Promise<void>;
   /** Erases nothing unless the server confirms the deletion. */
   deleteAccount(): Promise<void>;
+  /** Returns to `loading` and erases nothing. `loadSession` opens the account again. */
   closeAccount(): Promise<void>;
 }
 
@@ -149,7 +150,7 @@ export function createSessionStore(environment: Environment): SessionStore {
     account.addCleanup(unsubscribe);
   }
 
-  async function enterAccount({ isNewAccount = false } = {}): Promise<void> {
+  async function activateAccount({ isNewAccount = false } = {}): Promise<void> {
     await closeAccount();
     const account: Account | null = await openAccount(environment, requireIdentity(), () =>
       runTransition(async () => {
@@ -182,7 +183,7 @@ export function createSessionStore(environment: Environment): SessionStore {
     if ((await listStoredKeyIds(services, credentials.userId)).length === 0) return leaveAccount();
 
     identity = await loadIdentity(credentials);
-    if (await hasUsableKey(services, identity)) await enterAccount();
+    if (await hasUsableKey(services, identity)) await activateAccount();
     else setState({ status: 'keyRequired' });
   }
 
@@ -197,7 +198,8 @@ export function createSessionStore(environment: Environment): SessionStore {
     identity = { ...newIdentity, signInProfile };
     await writeCredentials(secretStorage, credentials);
     // No phone has written to an account that had no key, so there is no history to wait for.
-    if (await hasUsableKey(services, identity)) await enterAccount({ isNewAccount: profile.keyId === null });
+    if (await hasUsableKey(services, identity))
+      await activateAccount({ isNewAccount: profile.keyId === null });
     else setState({ status: 'keyRequired' });
   }
 
@@ -248,7 +250,7 @@ export function createSessionStore(environment: Environment): SessionStore {
       await runTransition(async () => {
         if (identity !== submittingIdentity) return;
         for (const key of keys) await submittingIdentity.keyring.addKey(key);
-        await enterAccount();
+        await activateAccount();
         if (openedAccount) await markKeysSaved(openedAccount, keys);
       });
       return null;
@@ -257,7 +259,7 @@ export function createSessionStore(environment: Environment): SessionStore {
     continueWithoutKey: () =>
       runTransition(async () => {
         await requireIdentity().keyring.generateKeyIfEmpty();
-        await enterAccount();
+        await activateAccount();
       }),
 
     restoreFromServer() {

@@ -31,7 +31,7 @@ export async function eraseSignedInUser(
   await deleteCredentials(secretStorage);
 }
 
-/** Sets aside whatever is unreadable, and overwrites none of it. */
+/** Quarantines each unreadable value, and overwrites none. */
 export async function repairUserData(services: Services, userId: string): Promise<void> {
   await repairKeyring(services.secretStorage, userId);
   for (const key of (await loadKeyring(services, userId)).listKeys()) {

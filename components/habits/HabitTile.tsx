@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
 import type { Tone } from '@/components/ui/theme';
-import { type HabitIcon, parseHabitIcon } from '@/lib/habits/habit-icons';
+import { type HabitIconName, parseHabitIcon } from '@/lib/habits/habit-icons';
 
-const TONE_BY_ICON: Record<HabitIcon, Tone> = {
+const TONE_BY_ICON: Record<HabitIconName, Tone> = {
   walk: 'success',
   water: 'primary',
   medkit: 'support',

@@ -1,6 +1,6 @@
 /** Lets a mouse do in the preview what a finger does on a phone. */
 
-const MAX_CLICK_TRAVEL_PX = 10;
+const MAX_CLICK_DISTANCE_PX = 10;
 
 /** A mouse drag ends in a click, unlike a finger's, and that click would close a swiped row. */
 function ignoreClickAfterDrag(): void {
@@ -9,7 +9,8 @@ function ignoreClickAfterDrag(): void {
   addEventListener(
     'click',
     (event) => {
-      if (event.detail > 0 && Math.abs(event.clientX - startX) > MAX_CLICK_TRAVEL_PX) event.stopPropagation();
+      if (event.detail > 0 && Math.abs(event.clientX - startX) > MAX_CLICK_DISTANCE_PX)
+        event.stopPropagation();
     },
     { capture: true },
   );

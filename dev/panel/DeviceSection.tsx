@@ -10,8 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import type { DemoControls } from '@/dev/demo-controls';
 import { demoState } from '@/dev/demo-state';
-
-const HOUR_MS = 3_600_000;
+import { DAY_MS, HOUR_MS } from '@/lib/durations';
 
 export function DeviceSection({ controls }: { controls: DemoControls }): ReactNode {
   const now = useDeviceState((state) => state.now);
@@ -30,8 +29,8 @@ export function DeviceSection({ controls }: { controls: DemoControls }): ReactNo
       </ListCard>
       <ChipGroup>
         <Chip label="+1 hour" onPress={() => controls.moveClock(HOUR_MS)} />
-        <Chip label="+1 day" onPress={() => controls.moveClock(24 * HOUR_MS)} />
-        <Chip label="+1 week" onPress={() => controls.moveClock(7 * 24 * HOUR_MS)} />
+        <Chip label="+1 day" onPress={() => controls.moveClock(DAY_MS)} />
+        <Chip label="+1 week" onPress={() => controls.moveClock(7 * DAY_MS)} />
         <Chip label="Real time" onPress={controls.resetClock} />
       </ChipGroup>
     </>

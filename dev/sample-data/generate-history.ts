@@ -1,4 +1,4 @@
-/** Generates a believable history that ends at `now`. */
+/** Generates a seeded sample history that ends at `now`. */
 import {
   combineDateAndTime,
   getAppDate,
@@ -8,7 +8,9 @@ import {
   shiftDate,
   type TimeOfDay,
 } from '@/lib/app-date';
+import { MINUTE_MS } from '@/lib/durations';
 import { changeMode, getDayPlan } from '@/lib/first-step/day-plan';
+import { getHabitCheckId } from '@/lib/habits/habits';
 import { hashString } from '@/lib/hash';
 import { EMPTY_MOOD_DETAILS, getMoodEntryId, MOOD_SLOTS, MOOD_TAGS } from '@/lib/mood/mood-entries';
 import type { MoodScore, RecordDraft } from '@/lib/records/types';
@@ -48,7 +50,7 @@ const SAMPLE_MEMBER_MIX: ActivityMix = {
 };
 
 function getTimestamp(date: IsoDate, time: TimeOfDay, minuteOffset = 0): string {
-  return new Date(combineDateAndTime(date, time).getTime() + minuteOffset * 60_000).toISOString();
+  return new Date(combineDateAndTime(date, time).getTime() + minuteOffset * MINUTE_MS).toISOString();
 }
 
 function drawCount(random: SeededRandom, mean: number): number {
@@ -190,7 +192,7 @@ function generateHabit(
     .filter((date) => combineDateAndTime(date, checkTime) <= now)
     .map((date): RecordDraft => ({
       type: 'habitCheck',
-      id: `${habitId}:${date}`,
+      id: getHabitCheckId(habitId, date),
       deleted: false,
       habitId,
       date,

@@ -1,16 +1,15 @@
 /** The words in the sample members' records. */
-
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+import { ALL_WEEKDAYS } from '@/lib/habits/schedule';
 
 export const SAMPLE_HABITS = [
-  { name: 'Medicine', icon: 'medkit', weekdays: EVERY_DAY, checkTime: '08:12', checkRate: 0.96 },
+  { name: 'Medicine', icon: 'medkit', weekdays: ALL_WEEKDAYS, checkTime: '08:12', checkRate: 0.96 },
   { name: 'Wake early', icon: 'alarm', weekdays: [1, 2, 3, 4, 5], checkTime: '07:05', checkRate: 0.85 },
-  { name: 'Drink water', icon: 'water', weekdays: EVERY_DAY, checkTime: '11:30', checkRate: 0.8 },
-  { name: 'Short walk', icon: 'walk', weekdays: EVERY_DAY, checkTime: '17:40', checkRate: 0.6 },
-  { name: 'Read a page', icon: 'book', weekdays: EVERY_DAY, checkTime: '21:30', checkRate: 0.9 },
-  { name: 'Stretch', icon: 'barbell', weekdays: EVERY_DAY, checkTime: '07:30', checkRate: 0.9 },
-  { name: 'Feed the cat', icon: 'paw', weekdays: EVERY_DAY, checkTime: '07:45', checkRate: 1 },
-  { name: 'Wind down', icon: 'bed', weekdays: EVERY_DAY, checkTime: '22:15', checkRate: 0.9 },
+  { name: 'Drink water', icon: 'water', weekdays: ALL_WEEKDAYS, checkTime: '11:30', checkRate: 0.8 },
+  { name: 'Short walk', icon: 'walk', weekdays: ALL_WEEKDAYS, checkTime: '17:40', checkRate: 0.6 },
+  { name: 'Read a page', icon: 'book', weekdays: ALL_WEEKDAYS, checkTime: '21:30', checkRate: 0.9 },
+  { name: 'Stretch', icon: 'barbell', weekdays: ALL_WEEKDAYS, checkTime: '07:30', checkRate: 0.9 },
+  { name: 'Feed the cat', icon: 'paw', weekdays: ALL_WEEKDAYS, checkTime: '07:45', checkRate: 1 },
+  { name: 'Wind down', icon: 'bed', weekdays: ALL_WEEKDAYS, checkTime: '22:15', checkRate: 0.9 },
 ];
 
 export const SAMPLE_OPEN_TASKS = [

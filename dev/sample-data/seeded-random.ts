@@ -5,7 +5,7 @@ export interface SeededRandom {
   /** From 0 inclusive to 1 exclusive. */
   getFraction(): number;
   pickItem<Item>(items: readonly Item[]): Item;
-  /** Goes through `items` in turn, so that neighbours in a list differ. */
+  /** Cycles through `items`, so that consecutive results differ. */
   pickNextItem<Item>(items: readonly Item[]): Item;
   generateUuid(): string;
 }
@@ -14,10 +14,10 @@ export function createSeededRandom(seed: number | string): SeededRandom {
   const nextIndexes = new Map<readonly unknown[], number>();
   let callCount = 0;
   const getUint32 = (): number => hashString(`${(callCount += 1)}/${seed}`);
+  const getFraction = (): number => getUint32() / 2 ** 32;
   return {
-    getFraction: () => getUint32() / 2 ** 32,
-    pickItem: <Item>(items: readonly Item[]) =>
-      items[Math.floor((getUint32() / 2 ** 32) * items.length)] as Item,
+    getFraction,
+    pickItem: <Item>(items: readonly Item[]) => items[Math.floor(getFraction() * items.length)] as Item,
     pickNextItem<Item>(items: readonly Item[]) {
       const index = nextIndexes.get(items) ?? 0;
       nextIndexes.set(items, (index + 1) % items.length);

@@ -45,3 +45,7 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_unreachable', 'request_timeout');
+}

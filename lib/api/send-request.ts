@@ -7,7 +7,7 @@ import { ApiError, type ApiErrorCode } from './api-error';
 import type { paths } from './schema.generated';
 import type { ApiSchemas } from './types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A proxy's error page has no `code`. */
 const PROXY_ERROR_CODES: Record<number, ApiErrorCode> = { 413: 'body_too_large', 429: 'rate_limited' };

@@ -22,7 +22,7 @@ function serializeValue(value: HtmlValue): string {
   return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
 }
 
-/** A template tag that escapes every value that is not itself `Markup`. */
+/** Escapes every value that is not `Markup`. Prettier formats only a template tag named `html`. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Markup {
   return { source: String.raw({ raw: literals }, ...values.map(serializeValue)) };
 }

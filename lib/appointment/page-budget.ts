@@ -56,7 +56,7 @@ function estimateHabitHeight({ days }: HabitSummary): number {
 }
 
 /** The questions, the mood chart and the tags, which are never left out. */
-function estimateOpeningHeights({ questions, tagCounts }: AppointmentSummary, pageWidth: number): number[] {
+function estimateRequiredHeights({ questions, tagCounts }: AppointmentSummary, pageWidth: number): number[] {
   const { header, heading, line, chart, tagRow, listIndent } = LAYOUT_PX;
   return [
     header + heading + sumBy(questions, (text) => estimateTextHeight(text, pageWidth - listIndent)),
@@ -77,7 +77,7 @@ export function fitSummaryToPages(summary: AppointmentSummary, paperSize: PaperS
   const estimateExcerptHeight = ({ text }: Excerpt): number =>
     LAYOUT_PX.blockGap + estimateTextHeight(text, pageWidth - LAYOUT_PX.excerptLabelWidth);
 
-  const openingHeights = estimateOpeningHeights(summary, pageWidth);
+  const requiredHeights = estimateRequiredHeights(summary, pageWidth);
   const habits =
     summary.habits.length > 0
       ? { itemHeights: summary.habits.map(estimateHabitHeight), shownCount: 0 }
@@ -92,7 +92,7 @@ export function fitSummaryToPages(summary: AppointmentSummary, paperSize: PaperS
   function tryAddItem(section: ListSection): boolean {
     if (section.shownCount === section.itemHeights.length) return false;
     section.shownCount += 1;
-    const blockHeights = [...openingHeights, ...sections.flatMap(listSectionHeights), LAYOUT_PX.footer];
+    const blockHeights = [...requiredHeights, ...sections.flatMap(listSectionHeights), LAYOUT_PX.footer];
     if (countBins(blockHeights, pageHeight) <= MAX_PAGE_COUNT) return true;
     section.shownCount -= 1;
     return false;

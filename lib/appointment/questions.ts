@@ -3,7 +3,7 @@ import { APPOINTMENT_STRINGS } from '@/constants/strings/appointment';
 import { countCodePoints, normalizeSingleLine } from '@/lib/text';
 
 export const MAX_QUESTIONS_LENGTH = 800;
-export const MAX_QUESTION_COUNT = 10;
+const MAX_QUESTION_COUNT = 10;
 
 export function parseQuestions(text: string): string[] {
   return text.split('\n').map(normalizeSingleLine).filter(Boolean);

@@ -8,7 +8,7 @@ import { MAX_PRIVATE_NOTE_LENGTH } from '@/lib/journal/journal-text';
 import { getMoodEntryId, MAX_NOTE_LENGTH, MOOD_SCORES, MOOD_SLOTS, MOOD_TAGS } from '@/lib/mood/mood-entries';
 import { BREAK_MINUTES, FOCUS_MINUTES, TimeOfDaySchema } from '@/lib/preferences';
 import type { AppRecord } from '@/lib/records/types';
-import { MAX_SAFETY_PLAN_TEXT_LENGTH } from '@/lib/safety-plan/safety-plan';
+import { MAX_SAFETY_PLAN_TEXT_LENGTH, SAFETY_PLAN_SECTIONS } from '@/lib/safety-plan/safety-plan';
 import { MAX_STEP_COUNT, MAX_TASK_TITLE_LENGTH } from '@/lib/tasks/task-input';
 import { countCodePoints, removeInvalidCharacters } from '@/lib/text';
 
@@ -149,7 +149,7 @@ const RecordFieldsSchema = v.variant('type', [
     type: v.literal('safetyPlanItem'),
     createdAt: TimestampSchema,
     content: v.object({
-      section: v.picklist(['warningSigns', 'copingStrategies', 'contacts']),
+      section: v.picklist(SAFETY_PLAN_SECTIONS),
       text: createTextSchema(MAX_SAFETY_PLAN_TEXT_LENGTH),
       phoneNumber: v.nullable(createTextSchema(MAX_SAFETY_PLAN_TEXT_LENGTH)),
     }),

@@ -13,7 +13,7 @@ export const DAY_MODES: readonly DayMode[] = [
   'chores_childcare',
   'rest',
 ];
-export const DEFAULT_DAY_MODE: DayMode = 'home';
+const DEFAULT_DAY_MODE: DayMode = 'home';
 export const MAX_SWAP_COUNT = 2;
 
 export interface StepSuggestion {
@@ -29,7 +29,7 @@ export type DayPlanDraft = RecordDraft<DayPlan>;
  * Shuffles the mode's steps by user and date, and indexes them by `swapsUsed`. Returning to a mode
  * therefore shows the same step again.
  */
-function pickStep(
+function selectStep(
   userId: string,
   { date, mode, swapsUsed }: Pick<DayPlan, 'date' | 'mode' | 'swapsUsed'>,
   excludedIds: readonly string[] = [],
@@ -41,7 +41,7 @@ function pickStep(
     .slice(swapsUsed)
     .find(({ step }) => !excludedIds.includes(step.id));
   // A mode that only a newer release knows has no steps here.
-  return candidate?.step ?? pickStep(userId, { date, mode: DEFAULT_DAY_MODE, swapsUsed: 0 });
+  return candidate?.step ?? selectStep(userId, { date, mode: DEFAULT_DAY_MODE, swapsUsed: 0 });
 }
 
 function offerStep(plan: DayPlanDraft, { id }: StepSuggestion): DayPlanDraft {
@@ -53,7 +53,7 @@ export function getDayPlan(plans: Collection<DayPlan>, userId: string, date: Iso
   const storedPlan = findRecordOnDate(plans, date, date);
   if (storedPlan) return storedPlan;
   const selection = { date, mode: DEFAULT_DAY_MODE, swapsUsed: 0 };
-  const { id } = pickStep(userId, selection);
+  const { id } = selectStep(userId, selection);
   return {
     ...selection,
     type: 'dayPlan',
@@ -67,16 +67,16 @@ export function getDayPlan(plans: Collection<DayPlan>, userId: string, date: Iso
 
 /** A plan from a newer release can name a step that this catalogue lacks. */
 export function getFirstStep(userId: string, plan: DayPlanDraft): StepSuggestion {
-  return catalogue.find(({ id }) => id === plan.firstStepId) ?? pickStep(userId, plan);
+  return catalogue.find(({ id }) => id === plan.firstStepId) ?? selectStep(userId, plan);
 }
 
 export function changeMode(userId: string, plan: DayPlanDraft, mode: DayMode): DayPlanDraft {
   const changedPlan = { ...plan, mode };
-  return plan.firstStepDone ? changedPlan : offerStep(changedPlan, pickStep(userId, changedPlan));
+  return plan.firstStepDone ? changedPlan : offerStep(changedPlan, selectStep(userId, changedPlan));
 }
 
 export function swapFirstStep(userId: string, plan: DayPlanDraft): DayPlanDraft {
   if (plan.firstStepDone || plan.swapsUsed >= MAX_SWAP_COUNT) return plan;
   const changedPlan = { ...plan, swapsUsed: plan.swapsUsed + 1 };
-  return offerStep(changedPlan, pickStep(userId, changedPlan, plan.offeredStepIds));
+  return offerStep(changedPlan, selectStep(userId, changedPlan, plan.offeredStepIds));
 }

@@ -1,10 +1,10 @@
 /** The timer's state machine. It runs on a wall-clock end time, so it needs no ticks to stay correct. */
 import { getAppDate, type IsoDate } from '@/lib/app-date';
+import { MINUTE_MS } from '@/lib/durations';
 import type { FocusSession, RecordDraft } from '@/lib/records/types';
 
 import type { TimerDurations } from './timer-durations';
 
-const MINUTE_MS = 60_000;
 const TRIAL_MINUTES = 2;
 
 /** The record of one focus phase. Its id is fixed at the start, so saving it again cannot award twice. */

@@ -15,9 +15,9 @@ export const HABIT_ICONS = [
   'paw',
 ] as const;
 
-export type HabitIcon = (typeof HABIT_ICONS)[number];
+export type HabitIconName = (typeof HABIT_ICONS)[number];
 
 /** An icon that only a newer release knows reads as the heart. */
-export function parseHabitIcon(icon: string): HabitIcon {
+export function parseHabitIcon(icon: string): HabitIconName {
   return HABIT_ICONS.find((knownIcon) => knownIcon === icon) ?? 'heart';
 }

@@ -1,6 +1,7 @@
 /** Reads journal sessions and their messages. A private note is a session with one message. */
 import type { ApiSchemas } from '@/lib/api/types';
 import { compareStrings, groupBy } from '@/lib/arrays';
+import { HOUR_MS } from '@/lib/durations';
 import { memoizeByReference } from '@/lib/memoize';
 import {
   type Collection,
@@ -13,9 +14,11 @@ import type { JournalMessage, JournalSession } from '@/lib/records/types';
 
 import { containsCrisisLanguage } from './crisis-detection';
 
+export const JOURNAL_RECORD_TYPES = ['journalSession', 'journalMessage'] as const;
+
 const MAX_MESSAGES_PER_REQUEST = 20;
 /** Counted from the last message, so no chat closes mid-conversation when the date changes. */
-const CHAT_IDLE_TIMEOUT_MS = 12 * 3_600_000;
+const CHAT_IDLE_TIMEOUT_MS = 12 * HOUR_MS;
 
 export type JournalCollections = Pick<Collections, 'journalSession' | 'journalMessage'>;
 /** A stored message, or one that is waiting for its reply. */

@@ -7,7 +7,7 @@ import { importUserKey, type UserKey } from './keyring';
 
 const ENCODED_KEY_LENGTH = 52;
 const CHECKSUM_LENGTH = 2;
-export const RECOVERY_KEY_LENGTH = ENCODED_KEY_LENGTH + CHECKSUM_LENGTH;
+const RECOVERY_KEY_LENGTH = ENCODED_KEY_LENGTH + CHECKSUM_LENGTH;
 /** The last key character holds one bit and four bits of padding, so it is 0 or G. */
 const RECOVERY_KEY_PATTERN = /^[0-9A-HJKMNP-TV-Z]{51}[0G][0-9A-HJKMNP-TV-Z]{2}$/;
 
@@ -29,7 +29,7 @@ export function formatRecoveryKeys(keys: readonly UserKey[]): string {
 }
 
 /** Drops separators and applies Crockford's aliases for look-alike characters. */
-export function normalizeRecoveryKey(input: string): string {
+function normalizeRecoveryKey(input: string): string {
   return input
     .normalize('NFKC')
     .toUpperCase()

@@ -12,7 +12,7 @@ export interface ChartSize {
   height: number;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   date: IsoDate;
   x: number;
   y: number;

@@ -1,4 +1,4 @@
-/** Puts a mood entry into words. */
+/** Formats a mood entry as display text. */
 import {
   MOOD_LEVEL_LABELS,
   MOOD_SCORE_LABELS,

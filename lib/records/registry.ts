@@ -66,7 +66,7 @@ export const RECORD_SCHEMA_HASH = hashString(
 /** `<type>/<YYYY-MM>`, or `<type>/all`. */
 export type PartitionId = string;
 
-export function isKnownRecordType(type: string): type is RecordType {
+function isKnownRecordType(type: string): type is RecordType {
   return RECORD_TYPES.some((knownType) => knownType === type);
 }
 

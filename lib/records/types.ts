@@ -42,7 +42,7 @@ export type Task = ApiSchemas['Task'];
 export type DayPlan = ApiSchemas['DayPlan'];
 export type DayMode = DayPlan['mode'];
 export type FocusSession = ApiSchemas['FocusSession'];
-export type Badge = ApiSchemas['Badge'];
+type Badge = ApiSchemas['Badge'];
 export type Preference = ApiSchemas['Preference'];
 
 export type PrivateRecord = MoodEntry | JournalSession | JournalMessage | SafetyPlanItem;

@@ -1,4 +1,4 @@
-/** Computes the reminders that the records call for. */
+/** Computes the reminders to schedule from the records. */
 import { REMINDER_STRINGS } from '@/constants/strings/reminders';
 import {
   combineDateAndTime,
@@ -8,6 +8,7 @@ import {
   shiftDate,
   type TimeOfDay,
 } from '@/lib/app-date';
+import { DAY_MS } from '@/lib/durations';
 import { listHabits } from '@/lib/habits/habits';
 import { getHabitDayStatus } from '@/lib/habits/schedule';
 import { type DatedSlot, findMoodEntry, MOOD_SLOTS } from '@/lib/mood/mood-entries';
@@ -20,7 +21,6 @@ export const REMINDER_ID_PREFIX = 'reminder:';
 export const PLAN_RECORD_TYPES = ['habit', 'habitCheck', 'moodEntry', 'preference'] as const;
 
 const PLANNED_DAY_COUNT = 14;
-const DAY_MS = 86_400_000;
 const STRINGS = REMINDER_STRINGS.notifications;
 
 /** A time before 04:00 lies at the end of `appDate`, on the next calendar date. */

@@ -1,4 +1,5 @@
 /** Repeats a reminder a few minutes later, under an id that the plan does not own. */
+import { MINUTE_MS } from '@/lib/durations';
 import { type LocalNotification, SNOOZE_MINUTES } from '@/lib/services/notifier';
 
 const SNOOZE_ID_PREFIX = 'snooze:';
@@ -11,6 +12,6 @@ export function buildSnoozedReminder(reminder: LocalNotification, now: Date): Lo
   return {
     ...reminder,
     id: isSnoozed(reminder) ? reminder.id : SNOOZE_ID_PREFIX + reminder.id,
-    fireAt: now.getTime() + SNOOZE_MINUTES * 60_000,
+    fireAt: now.getTime() + SNOOZE_MINUTES * MINUTE_MS,
   };
 }

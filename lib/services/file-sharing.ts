@@ -1,12 +1,12 @@
 /** The interface to the share sheet and the document picker. */
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   text: string;
 }
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Null when the file is larger than `maxByteCount`, in which case it was not read. */
   bytes: Uint8Array | null;

@@ -64,7 +64,7 @@ export class RecordRepository {
     return repository;
   }
 
-  /** Sets corrupt values aside and keeps the rest. The next `open` starts a full sync in both directions. */
+  /** Quarantines corrupt values and keeps the rest. The next `open` starts a full sync in both directions. */
   static async repairStorage(storage: UserStorage): Promise<void> {
     await storage.records.removeValues([CHECKPOINT_NAME]);
     await storage.records.quarantineCorruptValues();

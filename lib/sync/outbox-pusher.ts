@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/lib/api/api-error';
 import type { AppRecord } from '@/lib/records/types';
 import type { RecordRepository } from '@/lib/storage/record-repository';
 
-export const MAX_PUSH_RECORD_COUNT = 500;
+const MAX_PUSH_RECORD_COUNT = 500;
 
 export interface OutboxPusher {
   /** Resolves to the records that the server refused, which stay in the outbox. */

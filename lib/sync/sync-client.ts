@@ -2,7 +2,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/lib/api/api-error';
+import { hasErrorCode, isConnectionError } from '@/lib/api/api-error';
 import type { MemberApi } from '@/lib/api/member-api';
 import type { WireRecord } from '@/lib/api/types';
 import { listLockedRecords } from '@/lib/records/locked-records';
@@ -16,7 +16,7 @@ import type { SyncCheckpoint } from '@/lib/storage/sync-checkpoint';
 import { createOutboxPusher } from './outbox-pusher';
 import { enforceRetryAfter } from './retry-after';
 
-export type SyncStatus = 'idle' | 'syncing' | 'offline' | 'signInExpired' | 'error';
+type SyncStatus = 'idle' | 'syncing' | 'offline' | 'signInExpired' | 'error';
 
 export interface SyncState {
   status: SyncStatus;
@@ -45,7 +45,7 @@ interface SyncDependencies {
 
 function getFailureStatus(error: unknown): SyncStatus {
   if (hasErrorCode(error, 'sign_in_expired')) return 'signInExpired';
-  return hasErrorCode(error, 'network_unreachable', 'request_timeout') ? 'offline' : 'error';
+  return isConnectionError(error) ? 'offline' : 'error';
 }
 
 export function createSyncClient({ api, clock, codec, repository }: SyncDependencies): SyncClient {
@@ -94,7 +94,7 @@ export function createSyncClient({ api, clock, codec, repository }: SyncDependen
     } catch (pushError) {
       await pullChanges();
       // The server is reachable, so a push with no response may have been too large for the connection.
-      if (getFailureStatus(pushError) === 'offline') pusher.halveBatchSize();
+      if (isConnectionError(pushError)) pusher.halveBatchSize();
       throw pushError;
     }
     await pullChanges();
