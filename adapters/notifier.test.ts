@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { HOUR_MS } from '@/lib/durations';
+
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
@@ -29,7 +31,7 @@ const notification = {
   channel: 'reminders',
   title: 'Medicine',
   body: 'Now is a good moment.',
-  fireAt: Date.now() + 3_600_000,
+  fireAt: Date.now() + HOUR_MS,
   route: '/habits',
   category: 'doneOrSnooze',
 };

@@ -12,10 +12,17 @@ it('copies to the clipboard', async () => {
 });
 
 it('trusts sharedAction only on iOS, because Android reports it as soon as the sheet opens', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
   expect(await textSharing.shareText('key')).toBe(Platform.OS === 'ios');
-  expect(share).toHaveBeenCalledWith({ message: 'key' });
+});
+
+it('passes the text to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await textSharing.shareText('key');
+
+  expect(share).toHaveBeenLastCalledWith({ message: 'key' });
 });
 
 it('reports a dismissed sheet as not shared', async () => {

@@ -1,22 +1,30 @@
 import { createDateFormatter } from './date-formatter';
 
-const british = createDateFormatter({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true });
-const american = createDateFormatter({ languageTag: 'en-US', firstWeekday: 0, uses24HourClock: false });
+const britishFormatter = createDateFormatter({
+  languageTag: 'en-GB',
+  firstWeekday: 1,
+  uses24HourClock: true,
+});
+const americanFormatter = createDateFormatter({
+  languageTag: 'en-US',
+  firstWeekday: 0,
+  uses24HourClock: false,
+});
 
 it('orders day and month as the locale does', () => {
-  expect([british.formatShortDate('2027-01-14'), american.formatShortDate('2027-01-14')]).toEqual([
-    '14 Jan',
-    'Jan 14',
-  ]);
+  expect([
+    britishFormatter.formatShortDate('2027-01-14'),
+    americanFormatter.formatShortDate('2027-01-14'),
+  ]).toEqual(['14 Jan', 'Jan 14']);
 });
 
 it('follows the 24-hour setting of the phone', () => {
-  expect(british.formatTimeOfDay('21:00')).toBe('21:00');
-  expect(american.formatTimeOfDay('21:00')).toMatch(/^9:00\sPM$/);
+  expect(britishFormatter.formatTimeOfDay('21:00')).toBe('21:00');
+  expect(americanFormatter.formatTimeOfDay('21:00')).toMatch(/^9:00\sPM$/);
 });
 
 it('starts the week on the first weekday of the locale', () => {
-  expect(british.listWeekdays()).toEqual([1, 2, 3, 4, 5, 6, 0]);
+  expect(britishFormatter.listWeekdays()).toEqual([1, 2, 3, 4, 5, 6, 0]);
 });
 
 it('uses the Gregorian calendar in a locale whose default is another one', () => {

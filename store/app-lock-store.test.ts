@@ -73,13 +73,12 @@ describe('locking', () => {
   it('happens in the background', async () => {
     const phone = await createPhoneWithLock();
 
-    phone.setLifecycleState('background');
-    phone.setLifecycleState('active');
+    phone.resumeApp();
 
     expect(getLockState(phone).status).toBe('locked');
   });
 
-  it('holds a toast back until the app is unlocked', async () => {
+  it('defers a toast until the app is unlocked', async () => {
     const phone = await createPhoneWithLock();
     const { toasts } = phone.stores;
     phone.setLifecycleState('background');

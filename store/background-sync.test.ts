@@ -1,16 +1,8 @@
 import { buildTask } from '@/test/builders';
 import { createErrorResponse } from '@/test/fakes/fake-server';
-import { listPhoneRecords, listRequests } from '@/test/sync-helpers';
+import { listRequests, listSockets } from '@/test/phone-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
-
-function listSockets(phone) {
-  return phone.services.transport.openWebSocket.mock.results.map(({ value }) => value);
-}
-
-function resumeApp(phone) {
-  phone.setLifecycleState('background');
-  phone.setLifecycleState('active');
-}
 
 function reconnectPhone(phone) {
   phone.setOnline(false);
@@ -19,7 +11,7 @@ function reconnectPhone(phone) {
 
 it.each([
   ['launch', (phone) => phone.launchApp()],
-  ['resume', resumeApp],
+  ['resume', (phone) => phone.resumeApp()],
   ['reconnection', reconnectPhone],
   ['a live update', (phone) => listSockets(phone)[0].onmessage({ data: '{"type":"changed"}' })],
 ])('pulls on %s', async (_, triggerSync) => {
@@ -33,7 +25,7 @@ it.each([
   expect(listPhoneRecords(phone, 'task')).toHaveLength(1);
 });
 
-it('sends a run of taps as one push', async () => {
+it('sends consecutive changes as one push', async () => {
   const phone = await createMemberPhone();
 
   for (let tapCount = 0; tapCount < 3; tapCount += 1) {
@@ -69,7 +61,7 @@ describe('Retry-After', () => {
     const phone = await createRateLimitedPhone();
 
     await phone.member.saveRecords(() => [buildTask()]);
-    resumeApp(phone);
+    phone.resumeApp();
     await advanceTime(110_000);
 
     expect(listRequests(phone.server, 'POST /sync')).toHaveLength(1);
@@ -114,7 +106,7 @@ describe('live updates', () => {
   it('is connected only in the foreground', async () => {
     const phone = await createMemberPhone();
 
-    resumeApp(phone);
+    phone.resumeApp();
 
     expect(listSockets(phone).map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);
   });

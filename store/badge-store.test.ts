@@ -1,29 +1,17 @@
-import { listDatesEndingOn } from '@/lib/app-date';
-import { listRecords } from '@/lib/records/collection';
-import {
-  buildDoneTask,
-  buildFocusSession,
-  buildHabit,
-  buildHabitCheck,
-  buildMoodEntry,
-  NOW,
-  TODAY,
-} from '@/test/builders';
+import { buildDoneTask, buildFocusSession, buildHabit, buildMoodEntry, NOW, TODAY } from '@/test/builders';
+import { buildChecksEndingOn } from '@/test/habit-helpers';
+import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { CELEBRATION_DURATION_MS } from './badge-store';
 
 function buildStreak(dayCount, endDate = TODAY) {
   const habit = buildHabit();
-  return [habit, ...listDatesEndingOn(endDate, dayCount).map((date) => buildHabitCheck(habit, date))];
-}
-
-function listBadges(phone) {
-  return listRecords(phone.member.repository.collections.getState().badge);
+  return [habit, ...buildChecksEndingOn(habit, endDate, dayCount)];
 }
 
 function listBadgeCodes(phone) {
-  return listBadges(phone).map(({ id }) => id);
+  return listPhoneRecords(phone, 'badge').map(({ id }) => id);
 }
 
 function getCelebratedCode(phone) {
@@ -95,7 +83,7 @@ describe('unlocking', () => {
 
     await saveRecords(phone, [entry]);
 
-    expect(listBadges(phone)).toMatchObject([{ unlockedAt: new Date(NOW).toISOString() }]);
+    expect(listPhoneRecords(phone, 'badge')).toMatchObject([{ unlockedAt: new Date(NOW).toISOString() }]);
   });
 
   it('unlocks a badge for a pulled streak that has since ended', async () => {

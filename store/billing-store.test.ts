@@ -1,11 +1,12 @@
+import { MINUTE_MS } from '@/lib/durations';
 import { isPremiumActive } from '@/lib/plan';
 import { createErrorResponse } from '@/test/fakes/fake-server';
+import { listRequests } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { PENDING_RECEIPT } from './billing-store';
 
 const ENTITLEMENT_ROUTE = 'PUT /me/entitlement';
-const MINUTE_MS = 60_000;
 
 function isPremium(phone) {
   return isPremiumActive(phone.member.profile.state.getState(), new Date());
@@ -13,16 +14,6 @@ function isPremium(phone) {
 
 function getOutcome(phone) {
   return phone.member.billing.state.getState().outcome;
-}
-
-function countReceiptRequests(phone) {
-  return phone.server.requests.filter(({ route }) => route === ENTITLEMENT_ROUTE).length;
-}
-
-async function resumeApp(phone) {
-  phone.setLifecycleState('background');
-  phone.setLifecycleState('active');
-  await advanceTime();
 }
 
 async function createSettledPhone(options) {
@@ -101,7 +92,7 @@ describe('a purchase', () => {
     await advanceTime(5 * MINUTE_MS);
 
     expect(isPremium(phone)).toBe(false);
-    expect(countReceiptRequests(phone)).toBe(1);
+    expect(listRequests(phone.server, ENTITLEMENT_ROUTE)).toHaveLength(1);
   });
 
   it('reports a receipt that the server rejects on a later delivery', async () => {
@@ -141,16 +132,18 @@ describe('the current entitlement', () => {
   it('is not sent while the server has the same expiry', async () => {
     const phone = await createSettledPhone({ plan: 'premium' });
 
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
-    expect(countReceiptRequests(phone)).toBe(0);
+    expect(listRequests(phone.server, ENTITLEMENT_ROUTE)).toHaveLength(0);
   });
 
   it('carries a renewal to the server on resume', async () => {
     const phone = await createSettledPhone({ plan: 'premium' });
     const { expiresAt } = phone.services.billing.grantEntitlement('yearly');
 
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(phone.server.profile.premiumExpiresAt).toBe(expiresAt);
   });
@@ -169,7 +162,8 @@ describe('the current entitlement', () => {
     const phone = await createSettledPhone({ plan: 'premium' });
     phone.services.billing.lapseEntitlement(phone.server.profile.premiumExpiresAt);
 
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(phone.server.profile.plan).toBe('free');
     expect(isPremium(phone)).toBe(false);

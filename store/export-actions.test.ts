@@ -17,15 +17,13 @@ import {
   NOW,
   TODAY,
 } from '@/test/builders';
+import { getCollections } from '@/test/habit-helpers';
+import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { importRecords, pickImportFile, shareCsvExport, shareJsonExport } from './export-actions';
 
-const AWKWARD_NOTE = '=SUM(A1), "quoted"\n今日は 🙂';
-
-function getCollections(phone) {
-  return phone.member.repository.collections.getState();
-}
+const SPECIAL_CHARACTER_NOTE = '=SUM(A1), "quoted"\n今日は 🙂';
 
 function getSharedText(phone) {
   return phone.services.fileSharing.shareFile.mock.lastCall[0].text;
@@ -54,7 +52,7 @@ async function importJson(phone, text) {
 async function createPhoneWithOfflineNote() {
   const phone = await createMemberPhone();
   phone.setOnline(false);
-  await phone.member.saveRecords(() => [buildMoodEntry({ note: AWKWARD_NOTE })]);
+  await phone.member.saveRecords(() => [buildMoodEntry({ note: SPECIAL_CHARACTER_NOTE })]);
   return phone;
 }
 
@@ -62,13 +60,13 @@ describe('a note saved offline with CSV syntax, Japanese, an emoji and a leading
   it('is identical in the JSON export', async () => {
     const { records } = JSON.parse(await exportJson(await createPhoneWithOfflineNote()));
 
-    expect(records[0].content.note).toBe(AWKWARD_NOTE);
+    expect(records[0].content.note).toBe(SPECIAL_CHARACTER_NOTE);
   });
 
   it('is text, not a formula, in the CSV export', async () => {
     const [row] = await exportCsvRows(await createPhoneWithOfflineNote(), 'moods');
 
-    expect(row.note).toBe(`'${AWKWARD_NOTE}`);
+    expect(row.note).toBe(`'${SPECIAL_CHARACTER_NOTE}`);
   });
 });
 
@@ -135,7 +133,7 @@ describe('importing into the account that the file came from', () => {
 
     await importJson(phone, exportedJson);
 
-    expect(listRecords(getCollections(phone).task)).toMatchObject([{ title: 'Edited later' }]);
+    expect(listPhoneRecords(phone, 'task')).toMatchObject([{ title: 'Edited later' }]);
   });
 
   it('brings a record deleted after the export back, on the server too', async () => {

@@ -1,18 +1,15 @@
+import { MINUTE_MS } from '@/lib/durations';
 import { getRemainingMs } from '@/lib/focus/timer';
 import { buildPreferenceDrafts } from '@/lib/preferences';
-import { computeTotalPoints } from '@/lib/progress/points';
-import { listRecords } from '@/lib/records/collection';
 import { buildTask, TODAY } from '@/test/builders';
+import { getPoints, listNotifications } from '@/test/phone-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { FOCUS_TIMER } from './focus-store';
 
-const MINUTE_MS = 60_000;
-
 const getTimer = (phone) => phone.member.localSettings.getValue(FOCUS_TIMER);
-const getPoints = (phone) => computeTotalPoints(phone.member.repository.collections.getState());
-const listSessions = (phone) => listRecords(phone.member.repository.collections.getState().focusSession);
-const listNotifications = (phone) => phone.services.notifier.listScheduledNotifications();
+const listSessions = (phone) => listPhoneRecords(phone, 'focusSession');
 const getTimeMs = (time) => new Date(`${TODAY}T${time}`).getTime();
 
 async function startFocusAtTen(options = {}) {

@@ -1,10 +1,10 @@
 import { getAppDate } from '@/lib/app-date';
 import { getStarterInput } from '@/lib/habits/starters';
-import { computeTotalPoints } from '@/lib/progress/points';
-import { listRecords } from '@/lib/records/collection';
 import { buildHabit, buildHabitCheck, TODAY } from '@/test/builders';
-import { buildChecksEndingOn, getCollections, getHabits, getStreak } from '@/test/habit-helpers';
-import { advanceTime, createMemberPhone, TestPhone } from '@/test/test-phone';
+import { buildChecksEndingOn, getHabits, getStreak } from '@/test/habit-helpers';
+import { getPoints } from '@/test/phone-queries';
+import { addPhoneWithKey, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
+import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { addStarterHabits, deleteHabit, pauseHabit, resumeHabit, saveHabit } from './habit-actions';
 import { checkHabit, setRestDay, uncheckHabit } from './habit-check-actions';
@@ -17,11 +17,7 @@ function checkToday(phone) {
 }
 
 function getChecks(phone) {
-  return listRecords(getCollections(phone).habitCheck);
-}
-
-function getPoints(phone) {
-  return computeTotalPoints(getCollections(phone));
+  return listPhoneRecords(phone, 'habitCheck');
 }
 
 describe('checking', () => {
@@ -169,7 +165,7 @@ it('adds a starter once on a double tap', async () => {
   expect(getHabits(phone)).toMatchObject([{ name: 'Drink water' }]);
 });
 
-it('ignores a second tap that lands on another starter', async () => {
+it('ignores the second tap of a double tap on another starter', async () => {
   const phone = await createMemberPhone();
   await addStarterHabits(phone.member, [getStarterInput('water')]);
 
@@ -191,11 +187,7 @@ it('adds another starter a second later', async () => {
 
 it('S2: merges the same check and mood slot from two offline phones into 8 points', async () => {
   const firstPhone = await createMemberPhone({ records: [habit] });
-  const secondPhone = new TestPhone({ server: firstPhone.server });
-  // The second phone holds the account's key, as it would after the recovery key was entered.
-  secondPhone.services.secretStorage.values = new Map(firstPhone.services.secretStorage.values);
-  await secondPhone.launchApp();
-  await secondPhone.signIn();
+  const secondPhone = await addPhoneWithKey(firstPhone);
   const phones = [firstPhone, secondPhone];
 
   for (const phone of phones) phone.setOnline(false);
@@ -208,11 +200,11 @@ it('S2: merges the same check and mood slot from two offline phones into 8 point
     await advanceTime();
   }
   for (const phone of phones) phone.setOnline(true);
-  for (const phone of [secondPhone, firstPhone, secondPhone]) await phone.member.sync.syncRecords();
+  await syncPhones(secondPhone, firstPhone, secondPhone);
 
   for (const phone of phones) {
     expect(getChecks(phone)).toMatchObject([{ date: TODAY, done: true }]);
-    expect(listRecords(getCollections(phone).moodEntry)).toMatchObject([{ content: { score: 4 } }]);
+    expect(listPhoneRecords(phone, 'moodEntry')).toMatchObject([{ content: { score: 4 } }]);
     expect(getPoints(phone)).toBe(8);
   }
 });

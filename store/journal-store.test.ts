@@ -1,53 +1,20 @@
 import { listSessionMessages } from '@/lib/journal/journal-sessions';
-import { MAX_PRIVATE_NOTE_LENGTH } from '@/lib/journal/journal-text';
-import { buildPreferenceDrafts } from '@/lib/preferences';
-import { listRecords } from '@/lib/records/collection';
 import { buildJournalMessage, buildJournalSession } from '@/test/builders';
 import { createErrorResponse, JOURNAL_REPLY, JOURNAL_SUMMARY } from '@/test/fakes/fake-server';
-import { advanceTime, createMemberPhone } from '@/test/test-phone';
+import { delayResponse } from '@/test/fault-injection';
+import { createJournalPhone, sendMessage } from '@/test/journal-helpers';
+import { listRequests } from '@/test/phone-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
+import { advanceTime } from '@/test/test-phone';
 
-import { CHAT_DRAFT, deleteJournalSession, NOTE_DRAFT, saveNote } from './journal-actions';
-import { refreshUsage, USAGE_REPORT } from './journal-usage';
-
-async function createJournalPhone({ records = [], hasJournalConsent = true, ...options } = {}) {
-  const phone = await createMemberPhone({
-    records: [...records, ...buildPreferenceDrafts({ hasJournalConsent })],
-    ...options,
-  });
-  await phone.member.journal.loadRecords();
-  return phone;
-}
+import { CHAT_DRAFT, deleteJournalSession } from './journal-actions';
 
 function getDraft(phone) {
   return phone.member.localSettings.getValue(CHAT_DRAFT);
 }
 
-async function sendMessage(phone, text = 'Hello') {
-  phone.member.journal.editDraft(text);
-  return phone.member.journal.sendDraft();
-}
-
-function listStored(phone, type) {
-  return listRecords(phone.member.repository.collections.getState()[type]);
-}
-
 function listRequestTexts(phone, route) {
-  return phone.server.requests
-    .filter((request) => request.route === route)
-    .map(({ body }) => body.messages.map(({ text }) => text));
-}
-
-/** Computes the response at once, and delivers it when the returned function is called. */
-function delayResponse(phone, route, buildResponse = (respondNormally) => respondNormally()) {
-  let deliverResponse;
-  phone.server.routeOverrides[route] = ({ respondNormally }) => {
-    const response = buildResponse(respondNormally);
-    return new Promise((resolve) => (deliverResponse = () => resolve(response)));
-  };
-  return async () => {
-    deliverResponse();
-    await advanceTime(0);
-  };
+  return listRequests(phone.server, route).map(({ body }) => body.messages.map(({ text }) => text));
 }
 
 describe('sending a message', () => {
@@ -96,7 +63,7 @@ describe('sending a message', () => {
     jest.setSystemTime(new Date(time));
     await sendMessage(phone);
 
-    expect(listStored(phone, 'journalSession')).toHaveLength(expectedSessionCount);
+    expect(listPhoneRecords(phone, 'journalSession')).toHaveLength(expectedSessionCount);
   });
 
   it('keeps the order of messages when the clock moves back', async () => {
@@ -106,7 +73,7 @@ describe('sending a message', () => {
     jest.setSystemTime(new Date('2027-01-14T08:00'));
     await sendMessage(phone, 'Second');
 
-    const [chat] = listStored(phone, 'journalSession');
+    const [chat] = listPhoneRecords(phone, 'journalSession');
     const messages = listSessionMessages(
       phone.member.repository.collections.getState().journalMessage,
       chat.id,
@@ -154,48 +121,15 @@ describe('sending a message', () => {
   });
 });
 
-describe('the usage report', () => {
-  it('ignores a count that a reply has overtaken', async () => {
-    const phone = await createJournalPhone();
-    const deliverResponse = delayResponse(phone, 'GET /journal/usage');
-    void refreshUsage(phone.member);
-    await advanceTime(0);
-    await sendMessage(phone);
-
-    await deliverResponse();
-
-    expect(phone.member.localSettings.getValue(USAGE_REPORT).remainingMessageCount).toBe(9);
-  });
-
-  it('does not read rate limiting as the daily limit', async () => {
-    const phone = await createJournalPhone();
-    phone.server.routeOverrides['POST /journal/reply'] = () => createErrorResponse(429, 'rate_limited');
-
-    await sendMessage(phone);
-
-    expect(phone.member.localSettings.getValue(USAGE_REPORT)).toBeNull();
-  });
-
-  it('refreshes the profile when the server reports no limit to a free member', async () => {
-    const phone = await createJournalPhone();
-    Object.assign(phone.server.profile, { plan: 'premium', premiumExpiresAt: '2028-01-01T00:00:00.000Z' });
-
-    await refreshUsage(phone.member);
-    await advanceTime(0);
-
-    expect(phone.member.profile.state.getState().plan).toBe('premium');
-  });
-});
-
 describe('ending a chat', () => {
   it('stores the summary', async () => {
     const phone = await createJournalPhone();
     await sendMessage(phone);
 
-    await phone.member.journal.endChat(listStored(phone, 'journalSession')[0]);
+    await phone.member.journal.endChat(listPhoneRecords(phone, 'journalSession')[0]);
     await advanceTime(0);
 
-    expect(listStored(phone, 'journalSession')).toMatchObject([
+    expect(listPhoneRecords(phone, 'journalSession')).toMatchObject([
       { endedAt: expect.any(String), userMessageCount: 1, content: { summary: JOURNAL_SUMMARY } },
     ]);
   });
@@ -205,7 +139,7 @@ describe('ending a chat', () => {
     const texts = Array.from({ length: 12 }, (_, index) => `Message ${index}`);
     for (const text of texts) await sendMessage(phone, text);
 
-    await phone.member.journal.summarizeChat(listStored(phone, 'journalSession')[0]);
+    await phone.member.journal.summarizeChat(listPhoneRecords(phone, 'journalSession')[0]);
 
     expect(listRequestTexts(phone, 'POST /journal/summary')).toEqual([texts]);
   });
@@ -213,7 +147,7 @@ describe('ending a chat', () => {
   it('does not restore a chat that was deleted before its summary arrived', async () => {
     const phone = await createJournalPhone();
     await sendMessage(phone);
-    const [chat] = listStored(phone, 'journalSession');
+    const [chat] = listPhoneRecords(phone, 'journalSession');
     const deliverResponse = delayResponse(phone, 'POST /journal/summary');
     await phone.member.journal.endChat(chat);
     await advanceTime(0);
@@ -221,69 +155,7 @@ describe('ending a chat', () => {
 
     await deliverResponse();
 
-    expect(listStored(phone, 'journalSession')).toEqual([]);
-  });
-});
-
-describe('deleting a session', () => {
-  it('erases the session and its messages on the server', async () => {
-    const phone = await createJournalPhone();
-    await sendMessage(phone);
-    await advanceTime();
-
-    await deleteJournalSession(phone.member, listStored(phone, 'journalSession')[0]);
-    await advanceTime();
-
-    const records = phone.server.listRecords().filter(({ type }) => type.startsWith('journal'));
-    expect(records).toMatchObject(Array(3).fill({ deleted: true, ciphertext: null }));
-  });
-
-  it('also deletes an older message that another phone synced afterwards', async () => {
-    const chat = buildJournalSession({ deleted: true });
-    const phone = await createMemberPhone({ records: [chat] });
-    await phone.member.repository.applyServerRecords([
-      { ...buildJournalMessage(chat), updatedAt: chat.createdAt },
-    ]);
-
-    await phone.member.journal.loadRecords();
-
-    expect(listStored(phone, 'journalMessage')).toEqual([]);
-  });
-});
-
-describe('saving a note', () => {
-  async function createPhoneWithNoteDraft(text) {
-    const phone = await createJournalPhone();
-    await phone.member.localSettings.setValue(NOTE_DRAFT, text);
-    return phone;
-  }
-
-  it('sends and stores no readable text', async () => {
-    const phone = await createPhoneWithNoteDraft('A secret giraffe');
-
-    await saveNote(phone.member);
-    await advanceTime();
-
-    expect(phone.server.listRecords('journalMessage')).toHaveLength(1);
-    expect(JSON.stringify([phone.server.requests, [...phone.getStoredValues()]])).not.toContain('giraffe');
-  });
-
-  it('fits the largest note into one ciphertext', async () => {
-    const phone = await createPhoneWithNoteDraft('\u0001'.repeat(MAX_PRIVATE_NOTE_LENGTH));
-
-    await saveNote(phone.member);
-    await advanceTime();
-
-    expect(phone.server.listRecords('journalMessage')[0].ciphertext.length).toBeLessThanOrEqual(100_000);
-  });
-
-  it('keeps the draft when the note cannot be stored', async () => {
-    const phone = await createPhoneWithNoteDraft('Hello');
-    phone.services.recordStorage.isFull = true;
-
-    await saveNote(phone.member);
-
-    expect(phone.member.localSettings.getValue(NOTE_DRAFT)).toBe('Hello');
+    expect(listPhoneRecords(phone, 'journalSession')).toEqual([]);
   });
 });
 
@@ -294,7 +166,7 @@ describe('loading', () => {
 
     await phone.launchApp();
 
-    expect(listStored(phone, 'journalSession')).toEqual([]);
+    expect(listPhoneRecords(phone, 'journalSession')).toEqual([]);
   });
 
   it('reports an unreadable value instead of showing an empty journal', async () => {

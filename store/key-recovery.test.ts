@@ -1,11 +1,7 @@
 import { buildMoodEntry } from '@/test/builders';
-import {
-  addPhoneWithoutKey,
-  getRecoveryKey,
-  listPhoneRecords,
-  stopWritesAfter,
-  syncPhones,
-} from '@/test/sync-helpers';
+import { stopWritesAfter } from '@/test/fault-injection';
+import { getKeyringName } from '@/test/phone-queries';
+import { addPhoneWithoutKey, getRecoveryKey, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { unlockWithRecoveryKey } from './key-recovery';
@@ -82,7 +78,7 @@ it('opens a page that was decoded before the unlock and stored after it', async 
 it('accepts the account’s key on a phone that has lost the other key of its stored data', async () => {
   const firstPhone = await createMemberPhone({ records: [ENTRY] });
   const phone = await addPhoneWithoutKey(firstPhone);
-  phone.services.secretStorage.values.delete(`keys.${phone.member.userId}`);
+  phone.services.secretStorage.values.delete(getKeyringName(phone));
   await phone.launchApp();
 
   await phone.stores.session.submitRecoveryKey(getRecoveryKey(firstPhone));
@@ -96,7 +92,7 @@ it('brings back the drafts that were stored under a lost key', async () => {
   const phone = await createMemberPhone();
   const recoveryKey = getRecoveryKey(phone);
   await phone.member.localSettings.setValue(draftSetting, 'Half a thought');
-  phone.services.secretStorage.values.delete(`keys.${phone.member.userId}`);
+  phone.services.secretStorage.values.delete(getKeyringName(phone));
   await phone.launchApp();
   await phone.stores.session.continueWithoutKey();
   await advanceTime();

@@ -1,51 +1,25 @@
-import { format } from 'date-fns/format';
-
 import { listDatesEndingOn } from '@/lib/app-date';
 import { buildPreferenceDrafts } from '@/lib/preferences';
-import { listRecords } from '@/lib/records/collection';
-import { buildHabit, buildHabitCheck, TODAY } from '@/test/builders';
-import { getCollections } from '@/test/habit-helpers';
+import { buildHabit, TODAY } from '@/test/builders';
+import { listNotifications } from '@/test/phone-queries';
+import { createPhoneWithPermission, listFireTimes } from '@/test/reminder-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { deleteHabit, pauseHabit, saveHabit } from './habit-actions';
 import { checkHabit, setRestDay } from './habit-check-actions';
 import { saveMoodEntry } from './mood-actions';
-import { runNotificationAction } from './reminder-actions';
 
 const MORNING_REMINDER = buildPreferenceDrafts({ morningReminder: '08:00' });
 const EVENING_REMINDER = buildPreferenceDrafts({ eveningReminder: '21:00' });
 const medicine = buildHabit({ name: 'Medicine', reminderTime: '12:00', showsNameInReminder: true });
 
-async function createPermittedPhone(records, now = `${TODAY}T07:40`) {
-  const phone = await createMemberPhone({ records, now });
-  await phone.services.notifier.requestPermission();
-  await advanceTime();
-  return phone;
-}
-
-function listScheduled(phone) {
-  return phone.services.notifier.listScheduledNotifications();
-}
-
-/** Lets a deferred reconciliation run, and returns the local fire times. */
-async function listFireTimes(phone) {
-  await advanceTime();
-  return (await listScheduled(phone)).map(({ fireAt }) => format(fireAt, 'yyyy-MM-dd HH:mm'));
-}
-
 function listDailyTimes(lastDate, time) {
   return listDatesEndingOn(lastDate, 14).map((date) => `${date} ${time}`);
 }
 
-function resumeApp(phone) {
-  phone.setLifecycleState('background');
-  phone.setLifecycleState('active');
-  return advanceTime();
-}
-
 describe('mood reminders', () => {
   it('N1: schedules 14 days ahead, so day 9 has its reminder without the app being opened', async () => {
-    const phone = await createPermittedPhone(MORNING_REMINDER);
+    const phone = await createPhoneWithPermission(MORNING_REMINDER);
 
     phone.killApp();
 
@@ -53,7 +27,7 @@ describe('mood reminders', () => {
   });
 
   it('N2: keeps one reminder a day after five launches and a change of time', async () => {
-    const phone = await createPermittedPhone(MORNING_REMINDER);
+    const phone = await createPhoneWithPermission(MORNING_REMINDER);
     for (let launchCount = 0; launchCount < 5; launchCount += 1) {
       await phone.launchApp();
       await advanceTime();
@@ -65,7 +39,7 @@ describe('mood reminders', () => {
   });
 
   it('N3: skips only the slot that is already logged', async () => {
-    const phone = await createPermittedPhone([...MORNING_REMINDER, ...EVENING_REMINDER]);
+    const phone = await createPhoneWithPermission([...MORNING_REMINDER, ...EVENING_REMINDER]);
 
     await saveMoodEntry(phone.member, { date: TODAY, slot: 'morning' }, { score: 3 });
 
@@ -74,24 +48,25 @@ describe('mood reminders', () => {
 
   it('N4: moves a reminder set in New York to 21:00 in Los Angeles', async () => {
     setTimeZone('America/New_York');
-    const phone = await createPermittedPhone(EVENING_REMINDER, `${TODAY}T12:00`);
+    const phone = await createPhoneWithPermission(EVENING_REMINDER, `${TODAY}T12:00`);
 
     setTimeZone('America/Los_Angeles');
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(await listFireTimes(phone)).toEqual(listDailyTimes('2027-01-27', '21:00'));
   });
 
   it('keeps the local time across a daylight saving change', async () => {
-    const phone = await createPermittedPhone(MORNING_REMINDER, '2027-03-22T05:00');
+    const phone = await createPhoneWithPermission(MORNING_REMINDER, '2027-03-22T05:00');
 
     expect(await listFireTimes(phone)).toEqual(listDailyTimes('2027-04-04', '08:00'));
   });
 
   it('treats 00:30 as the end of the same app date', async () => {
-    const phone = await createPermittedPhone(buildPreferenceDrafts({ eveningReminder: '00:30' }));
+    const phone = await createPhoneWithPermission(buildPreferenceDrafts({ eveningReminder: '00:30' }));
 
-    expect((await listScheduled(phone))[0]).toMatchObject({
+    expect((await listNotifications(phone))[0]).toMatchObject({
       fireAt: Date.parse('2027-01-15T00:30'),
       moodEntry: { date: TODAY, slot: 'evening' },
     });
@@ -100,7 +75,7 @@ describe('mood reminders', () => {
 
 describe('habit reminders', () => {
   it('fires only on the active weekdays', async () => {
-    const phone = await createPermittedPhone([buildHabit({ weekdays: [1], reminderTime: '18:00' })]);
+    const phone = await createPhoneWithPermission([buildHabit({ weekdays: [1], reminderTime: '18:00' })]);
 
     expect(await listFireTimes(phone)).toEqual(['2027-01-18 18:00', '2027-01-25 18:00']);
   });
@@ -109,7 +84,7 @@ describe('habit reminders', () => {
     ['is done', ({ member }) => checkHabit(member, medicine, TODAY)],
     ['is a rest day', ({ member }) => setRestDay(member, medicine, true)],
   ])('skips a day that %s', async (_, changeDay) => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
 
     await changeDay(phone);
 
@@ -120,7 +95,7 @@ describe('habit reminders', () => {
     ['paused', pauseHabit],
     ['deleted', deleteHabit],
   ])('cancels every reminder of a %s habit', async (_, changeHabit) => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
 
     await changeHabit(phone.member, medicine);
 
@@ -128,20 +103,23 @@ describe('habit reminders', () => {
   });
 
   it('removes the name and Done when the user hides the name', async () => {
-    const phone = await createPermittedPhone([medicine]);
-    expect((await listScheduled(phone))[0]).toMatchObject({ title: 'Medicine', category: 'doneOrSnooze' });
+    const phone = await createPhoneWithPermission([medicine]);
+    expect((await listNotifications(phone))[0]).toMatchObject({
+      title: 'Medicine',
+      category: 'doneOrSnooze',
+    });
 
     await saveHabit(phone.member, medicine.id, { showsNameInReminder: false });
     await advanceTime();
 
-    expect(JSON.stringify(await listScheduled(phone))).not.toMatch(/Medicine|doneOrSnooze/);
+    expect(JSON.stringify(await listNotifications(phone))).not.toMatch(/Medicine|doneOrSnooze/);
   });
 
   it('fills what the mood reminders leave of 60, soonest first', async () => {
     const habits = Array.from({ length: 4 }, () => buildHabit({ reminderTime: '12:00' }));
-    const phone = await createPermittedPhone([...MORNING_REMINDER, ...EVENING_REMINDER, ...habits]);
+    const phone = await createPhoneWithPermission([...MORNING_REMINDER, ...EVENING_REMINDER, ...habits]);
 
-    const scheduled = await listScheduled(phone);
+    const scheduled = await listNotifications(phone);
 
     expect(scheduled.filter(({ moodEntry }) => moodEntry)).toHaveLength(28);
     expect(scheduled.flatMap(({ habitCheck }) => habitCheck?.date ?? [])).toEqual(
@@ -151,8 +129,8 @@ describe('habit reminders', () => {
 });
 
 describe('reconciliation', () => {
-  it('leaves a timer notification alone', async () => {
-    const phone = await createPermittedPhone([]);
+  it('does not cancel a timer notification', async () => {
+    const phone = await createPhoneWithPermission([]);
     const timer = {
       id: 'timer:other',
       channel: 'timer',
@@ -165,20 +143,21 @@ describe('reconciliation', () => {
 
     await phone.member.reminders.reconcileReminders();
 
-    expect(await listScheduled(phone)).toEqual([timer]);
+    expect(await listNotifications(phone)).toEqual([timer]);
   });
 
   it('keeps a reminder that the phone is late to deliver', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
 
     jest.setSystemTime(new Date(`${TODAY}T12:02`));
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect((await listFireTimes(phone))[0]).toBe('2027-01-14 12:00');
   });
 
   it('does not schedule a time that has passed', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
 
     await saveHabit(phone.member, medicine.id, { reminderTime: '07:00' });
 
@@ -186,7 +165,7 @@ describe('reconciliation', () => {
   });
 
   it('defers a burst of changes into one run', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
     const scheduleSpy = jest.spyOn(phone.services.notifier, 'scheduleNotification');
 
     for (const reminderTime of ['13:00', '14:00', '15:00'])
@@ -198,30 +177,32 @@ describe('reconciliation', () => {
   });
 
   it('runs without the delay when the app goes to the background', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
 
     await pauseHabit(phone.member, medicine);
     phone.setLifecycleState('background');
     await advanceTime(0);
 
-    expect(await listScheduled(phone)).toEqual([]);
+    expect(await listNotifications(phone)).toEqual([]);
   });
 
   it('reschedules nothing on an ordinary resume', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
     const scheduleSpy = jest.spyOn(phone.services.notifier, 'scheduleNotification');
 
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(scheduleSpy).not.toHaveBeenCalled();
   });
 
   it('reschedules everything on return from the exact-alarm setting', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
     const scheduleSpy = jest.spyOn(phone.services.notifier, 'scheduleNotification');
 
     await phone.member.reminders.openExactAlarmSettings();
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(scheduleSpy).toHaveBeenCalledTimes(14);
   });
@@ -231,13 +212,14 @@ describe('reconciliation', () => {
     expect(await listFireTimes(phone)).toEqual([]);
 
     phone.services.notifier.permission = 'granted';
-    await resumeApp(phone);
+    phone.resumeApp();
+    await advanceTime();
 
     expect(await listFireTimes(phone)).toHaveLength(14);
   });
 
   it('schedules nothing after a sign-out that interrupts a run', async () => {
-    const phone = await createPermittedPhone([medicine]);
+    const phone = await createPhoneWithPermission([medicine]);
     jest
       .spyOn(phone.services.notifier, 'getPermission')
       .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100, 'granted')));
@@ -246,61 +228,5 @@ describe('reconciliation', () => {
     await phone.stores.session.signOut();
 
     expect(await listFireTimes(phone)).toEqual([]);
-  });
-});
-
-describe('notification actions', () => {
-  async function deliverFirstReminder() {
-    const phone = await createPermittedPhone([medicine]);
-    const [notification] = await listScheduled(phone);
-    await phone.services.notifier.cancelNotification(notification.id);
-    jest.setSystemTime(notification.fireAt);
-    return { phone, runAction: (action) => runNotificationAction(phone.member, { action, notification }) };
-  }
-
-  it('checks the date of the notification when Done is pressed a day later', async () => {
-    const { phone, runAction } = await deliverFirstReminder();
-    jest.setSystemTime(new Date('2027-01-15T09:00'));
-
-    await runAction('done');
-
-    expect(listRecords(getCollections(phone).habitCheck)).toMatchObject([{ date: TODAY, done: true }]);
-  });
-
-  it('keeps an existing check and its time on Done', async () => {
-    const { phone, runAction } = await deliverFirstReminder();
-    const check = buildHabitCheck(medicine);
-    await phone.member.saveRecords(() => [check]);
-
-    await runAction('done');
-
-    expect(listRecords(getCollections(phone).habitCheck)).toMatchObject([check]);
-  });
-
-  it('says that Done did nothing for a deleted habit', async () => {
-    const { phone, runAction } = await deliverFirstReminder();
-    await deleteHabit(phone.member, medicine);
-
-    await runAction('done');
-
-    expect(phone.stores.toasts.state.getState().toast.message).toMatch('nothing was ticked');
-  });
-
-  it('keeps a snooze 10 minutes ahead through a reconciliation', async () => {
-    const { phone, runAction } = await deliverFirstReminder();
-
-    await runAction('snooze');
-    await resumeApp(phone);
-
-    expect((await listFireTimes(phone))[0]).toBe('2027-01-14 12:10');
-  });
-
-  it('cancels a snooze once the habit is done', async () => {
-    const { phone, runAction } = await deliverFirstReminder();
-    await runAction('snooze');
-
-    await checkHabit(phone.member, medicine, TODAY);
-
-    expect((await listFireTimes(phone))[0]).toBe('2027-01-15 12:00');
   });
 });

@@ -1,5 +1,6 @@
 import { readSafetyPlan } from '@/lib/safety-plan/safety-plan';
-import { advanceTime, createMemberPhone, TestPhone } from '@/test/test-phone';
+import { addPhoneWithKey, syncPhones } from '@/test/sync-helpers';
+import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { saveSafetyPlanItem } from './safety-plan-actions';
 
@@ -20,15 +21,11 @@ describe('saveSafetyPlanItem', () => {
 
   it('keeps the lines that two phones add to one section', async () => {
     const firstPhone = await createMemberPhone();
-    const secondPhone = new TestPhone({ server: firstPhone.server });
-    secondPhone.services.secretStorage.values = new Map(firstPhone.services.secretStorage.values);
-    await secondPhone.launchApp();
-    await secondPhone.signIn();
+    const secondPhone = await addPhoneWithKey(firstPhone);
 
     await addContact(firstPhone, 'My sister');
     await addContact(secondPhone, 'Dr Okafor');
-    await firstPhone.member.sync.syncRecords();
-    await secondPhone.member.sync.syncRecords();
+    await syncPhones(firstPhone, secondPhone);
 
     const { items } = readSafetyPlan(secondPhone.member.repository.collections.getState().safetyPlanItem);
     expect(items.map(({ content }) => content.text).sort()).toEqual(['Dr Okafor', 'My sister']);

@@ -1,6 +1,6 @@
-import { computeTotalPoints } from '@/lib/progress/points';
-import { listRecords } from '@/lib/records/collection';
 import { buildDoneTask, buildTask } from '@/test/builders';
+import { getPoints } from '@/test/phone-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { completeTask, deleteTask, restoreTask, updateTask } from './task-actions';
@@ -8,105 +8,104 @@ import { getNewStepDraftSetting } from './task-drafts';
 import { recordVisit, reschedulePastDueTasks, RETURN_PROMPT_DATE } from './task-return-actions';
 import { appendStep, removeStep } from './task-step-actions';
 
-const listTasks = (member) => listRecords(member.repository.collections.getState().task);
-const getPoints = (member) => computeTotalPoints(member.repository.collections.getState());
+const listTasks = (phone) => listPhoneRecords(phone, 'task');
 const buildSteps = (stepCount) =>
   Array.from({ length: stepCount }, (_, index) => ({
     id: `step-${index}`,
     title: `Step ${index}`,
     done: false,
   }));
-const pressUndo = (member) => member.toasts.state.getState().toast.action.onPress();
+const pressUndo = (phone) => phone.member.toasts.state.getState().toast.action.onPress();
 
 describe('completion', () => {
   it('counts a task done at 01:30 toward the previous day', async () => {
     const task = buildTask();
-    const { member } = await createMemberPhone({ now: '2027-01-15T01:30', records: [task] });
+    const phone = await createMemberPhone({ now: '2027-01-15T01:30', records: [task] });
 
-    await completeTask(member, task.id);
+    await completeTask(phone.member, task.id);
 
-    expect(listTasks(member)).toMatchObject([{ doneDate: '2027-01-14' }]);
+    expect(listTasks(phone)).toMatchObject([{ doneDate: '2027-01-14' }]);
   });
 
   it('reverses the points on Undo', async () => {
     const task = buildTask();
-    const { member } = await createMemberPhone({ records: [task] });
-    await completeTask(member, task.id);
+    const phone = await createMemberPhone({ records: [task] });
+    await completeTask(phone.member, task.id);
 
-    await pressUndo(member);
+    await pressUndo(phone);
 
-    expect(getPoints(member)).toBe(0);
+    expect(getPoints(phone)).toBe(0);
   });
 
   it('keeps the original day when a restore is undone', async () => {
     const task = buildDoneTask({ doneDate: '2027-01-10' });
-    const { member } = await createMemberPhone({ records: [task] });
-    await restoreTask(member, task);
+    const phone = await createMemberPhone({ records: [task] });
+    await restoreTask(phone.member, task);
 
-    await pressUndo(member);
+    await pressUndo(phone);
 
-    expect(listTasks(member)).toMatchObject([task]);
+    expect(listTasks(phone)).toMatchObject([task]);
   });
 });
 
 describe('deletion', () => {
   it('brings back the title and steps on Undo', async () => {
     const task = buildTask({ steps: buildSteps(2) });
-    const { member } = await createMemberPhone({ records: [task] });
-    await deleteTask(member, task);
+    const phone = await createMemberPhone({ records: [task] });
+    await deleteTask(phone.member, task);
 
-    await pressUndo(member);
+    await pressUndo(phone);
 
-    expect(listTasks(member)).toMatchObject([task]);
+    expect(listTasks(phone)).toMatchObject([task]);
   });
 
   it('keeps the points of a done task', async () => {
     const task = buildDoneTask();
-    const { member } = await createMemberPhone({ records: [task] });
+    const phone = await createMemberPhone({ records: [task] });
 
-    await deleteTask(member, task);
+    await deleteTask(phone.member, task);
 
-    expect(getPoints(member)).toBe(5);
+    expect(getPoints(phone)).toBe(5);
   });
 
   it('erases the drafts of the task', async () => {
     const task = buildTask();
-    const { member } = await createMemberPhone({ records: [task] });
-    await member.localSettings.setValue(getNewStepDraftSetting(task.id), 'Find the');
+    const phone = await createMemberPhone({ records: [task] });
+    await phone.member.localSettings.setValue(getNewStepDraftSetting(task.id), 'Find the');
 
-    await deleteTask(member, task);
+    await deleteTask(phone.member, task);
 
-    expect(member.localSettings.getValue(getNewStepDraftSetting(task.id))).toBeNull();
+    expect(phone.member.localSettings.getValue(getNewStepDraftSetting(task.id))).toBeNull();
   });
 
   it('is not reversed by a later edit', async () => {
     const task = buildTask();
-    const { member } = await createMemberPhone({ records: [task] });
-    await deleteTask(member, task);
+    const phone = await createMemberPhone({ records: [task] });
+    await deleteTask(phone.member, task);
 
-    await updateTask(member, task.id, () => ({ title: 'Renamed' }));
+    await updateTask(phone.member, task.id, () => ({ title: 'Renamed' }));
 
-    expect(listTasks(member)).toEqual([]);
+    expect(listTasks(phone)).toEqual([]);
   });
 });
 
 describe('steps', () => {
   it('refuses a sixth step', async () => {
     const task = buildTask({ steps: buildSteps(5) });
-    const { member } = await createMemberPhone({ records: [task] });
+    const phone = await createMemberPhone({ records: [task] });
 
-    expect(await appendStep(member, task.id, 'One more')).toBe(false);
-    expect(listTasks(member)).toMatchObject([task]);
+    expect(await appendStep(phone.member, task.id, 'One more')).toBe(false);
+    expect(listTasks(phone)).toMatchObject([task]);
   });
 
   it('puts a removed step back at its index on Undo', async () => {
     const task = buildTask({ steps: buildSteps(3) });
-    const { member } = await createMemberPhone({ records: [task] });
-    await removeStep(member, task, task.steps[1]);
+    const phone = await createMemberPhone({ records: [task] });
+    await removeStep(phone.member, task, task.steps[1]);
 
-    await pressUndo(member);
+    await pressUndo(phone);
 
-    expect(listTasks(member)).toMatchObject([task]);
+    expect(listTasks(phone)).toMatchObject([task]);
   });
 });
 
@@ -156,19 +155,19 @@ describe('the return prompt', () => {
   });
 
   it('moves the kept task to today and clears only past dates', async () => {
-    const { member } = await createMemberPhone({ records });
+    const phone = await createMemberPhone({ records });
 
-    await reschedulePastDueTasks(member, 'second', '2027-01-20');
+    await reschedulePastDueTasks(phone.member, 'second', '2027-01-20');
 
-    expect(listTasks(member).map(({ dueDate }) => dueDate)).toEqual([null, '2027-01-20', '2027-02-01']);
+    expect(listTasks(phone).map(({ dueDate }) => dueDate)).toEqual([null, '2027-01-20', '2027-02-01']);
   });
 
   it('restores the dates on Undo', async () => {
-    const { member } = await createMemberPhone({ records });
-    await reschedulePastDueTasks(member, 'second', '2027-01-20');
+    const phone = await createMemberPhone({ records });
+    await reschedulePastDueTasks(phone.member, 'second', '2027-01-20');
 
-    await pressUndo(member);
+    await pressUndo(phone);
 
-    expect(listTasks(member)).toMatchObject(records);
+    expect(listTasks(phone)).toMatchObject(records);
   });
 });

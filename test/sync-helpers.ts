@@ -1,7 +1,8 @@
-/** Several phones on one account, and damage to their storage. */
+/** Signs in and syncs several phones, and reads or truncates what they have stored. */
 import { formatRecoveryKeys } from '@/lib/keys/recovery-key';
 import { listRecords } from '@/lib/records/collection';
 
+import { FakeServer } from './fakes/fake-server';
 import { advanceTime, TestPhone } from './test-phone';
 
 export function getRecoveryKey(phone) {
@@ -14,10 +15,6 @@ export function listPhoneRecords(phone, type) {
 
 export function getPendingChangeCount(phone) {
   return phone.member.repository.pendingChangeCount.getState();
-}
-
-export function listRequests(server, route) {
-  return server.requests.filter((request) => request.route === route);
 }
 
 /** Returns a phone that has signed in to `firstPhone`'s account and is being asked for the key. */
@@ -42,6 +39,12 @@ export async function addPhoneWithoutKey(firstPhone) {
   return phone;
 }
 
+export async function signInToOtherAccount(phone, profile = { email: 'alex@example.com' }) {
+  phone.server = new FakeServer(phone.server.clock, profile);
+  await phone.signIn();
+  await advanceTime();
+}
+
 export async function syncPhones(...phones) {
   for (const phone of phones) await phone.member.sync.syncRecords();
 }
@@ -55,38 +58,9 @@ export async function saveUnsentRecords(phone, drafts) {
   phone.setOnline(true);
 }
 
-/** Cuts short the stored value whose key contains `namePart`, and returns what is left of it. */
+/** Truncates the stored value whose key contains `namePart`, and returns the result. */
 export function truncateStoredValue(storage, namePart) {
   const [key, value] = [...storage.values].find(([storedKey]) => storedKey.includes(namePart));
   storage.values.set(key, value.slice(0, -12));
   return storage.values.get(key);
-}
-
-/** Holds the result of each call of `object[methodName]` until the returned function is called. */
-export function delayResults(object, methodName) {
-  let resolveGate;
-  const gate = new Promise((resolve) => (resolveGate = resolve));
-  const method = object[methodName].bind(object);
-  object[methodName] = async (...methodArguments) => {
-    const result = await method(...methodArguments);
-    await gate;
-    return result;
-  };
-  return resolveGate;
-}
-
-/** Makes every write after the first `writeCount` hang, as in a killed app. Returns the undo function. */
-export function stopWritesAfter(phone, writeCount) {
-  const { recordStorage, secretStorage, settingsStorage } = phone.services;
-  let remainingCount = writeCount;
-  const spies = [recordStorage, secretStorage, settingsStorage].flatMap((storage) =>
-    ['multiSet', 'multiRemove'].map((methodName) => {
-      const write = storage[methodName].bind(storage);
-      return jest.spyOn(storage, methodName).mockImplementation((entries) => {
-        remainingCount -= 1;
-        return remainingCount >= 0 ? write(entries) : new Promise(() => undefined);
-      });
-    }),
-  );
-  return () => spies.forEach((spy) => spy.mockRestore());
 }

@@ -1,4 +1,4 @@
-/** A simulated phone: fake services whose storage outlives the app, and controls for its surroundings. */
+/** A simulated phone: fake services whose storage outlives the app, with network and lifecycle controls. */
 import { randomUUID } from 'node:crypto';
 
 import { FakeBilling } from '@/dev/fakes/fake-billing';
@@ -71,6 +71,11 @@ export class TestPhone {
 
   setLifecycleState(state) {
     for (const listener of this.lifecycleListeners) listener(state);
+  }
+
+  resumeApp() {
+    this.setLifecycleState('background');
+    this.setLifecycleState('active');
   }
 
   /** Returns every value outside secure storage, by key. */

@@ -51,14 +51,22 @@ async function openWithJournal(dayCount) {
 }
 
 describe('saveRecords', () => {
-  it('publishes nothing when the write fails, and drops the queued id', async () => {
+  it('publishes nothing when the write fails', async () => {
+    const { repository, recordStorage } = await createRepository();
+    recordStorage.isFull = true;
+
+    await expect(repository.saveRecords(() => [buildTask()])).rejects.toThrow('Cannot write');
+
+    expect(listStoredRecords(repository, 'task')).toEqual([]);
+  });
+
+  it('drops the queued id of a failed write', async () => {
     const { repository, recordStorage } = await createRepository();
     recordStorage.isFull = true;
 
     await expect(repository.saveRecords(() => [buildTask()])).rejects.toThrow('Cannot write');
     await repository.readPendingRecords(1);
 
-    expect(listStoredRecords(repository, 'task')).toEqual([]);
     expect(repository.pendingChangeCount.getState()).toBe(0);
   });
 

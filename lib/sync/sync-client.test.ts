@@ -1,6 +1,7 @@
 import { buildDayPlan, buildTask } from '@/test/builders';
 import { createErrorResponse, FakeServer } from '@/test/fakes/fake-server';
-import { delayResults, getPendingChangeCount, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
+import { delayResults } from '@/test/fault-injection';
+import { getPendingChangeCount, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 function buildTasks(count) {
@@ -15,24 +16,33 @@ function failRequest() {
   throw new TypeError('Network request failed');
 }
 
-describe('a failing push', () => {
-  it.each([
-    ['a 429', () => createErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '60' } })],
-    ['a 422 that names no record', () => createErrorResponse(422, 'record_limit_reached')],
-    ['a 503', () => createErrorResponse(503, 'database_unavailable')],
-    ['no response', failRequest],
-    ['a captive portal’s page', () => new Response('<html>Hotel Wi-Fi</html>')],
-    ['a captive portal’s empty 200', () => new Response('')],
-    ['a captive portal’s JSON', () => new Response('{"captive":true}')],
-  ])('keeps the change queued and still pulls after %s', async (_, handlePush) => {
+describe.each([
+  ['a 429', () => createErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '60' } })],
+  ['a 422 that names no record', () => createErrorResponse(422, 'record_limit_reached')],
+  ['a 503', () => createErrorResponse(503, 'database_unavailable')],
+  ['no response', failRequest],
+  ['a captive portal’s page', () => new Response('<html>Hotel Wi-Fi</html>')],
+  ['a captive portal’s empty 200', () => new Response('')],
+  ['a captive portal’s JSON', () => new Response('{"captive":true}')],
+])('a push that fails with %s', (_, handlePush) => {
+  async function syncWithFailingPush() {
     const phone = await createMemberPhone();
     phone.server.routeOverrides['POST /sync'] = handlePush;
     await phone.member.saveRecords(() => [buildTask({ title: 'Local' })]);
     storeOnServer(phone, buildTask({ title: 'Remote' }));
-
     await expect(phone.member.sync.syncRecords()).rejects.toThrow('POST');
+    return phone;
+  }
+
+  it('keeps the change queued', async () => {
+    const phone = await syncWithFailingPush();
 
     expect(getPendingChangeCount(phone)).toBe(1);
+  });
+
+  it('does not prevent the pull', async () => {
+    const phone = await syncWithFailingPush();
+
     expect(listPhoneRecords(phone, 'task')).toMatchObject([{ title: 'Local' }, { title: 'Remote' }]);
   });
 });
@@ -74,11 +84,21 @@ describe.each([
     return phone;
   }
 
-  it('stays on the phone, is reported, and does not block the rest', async () => {
+  it('does not block the other records', async () => {
     const phone = await pushRefusedTask();
 
     expect(phone.server.listRecords('task')).toHaveLength(2);
+  });
+
+  it('is reported', async () => {
+    const phone = await pushRefusedTask();
+
     expect(phone.member.sync.state.getState().rejectedRecords).toMatchObject([refusedTask]);
+  });
+
+  it('stays in the outbox', async () => {
+    const phone = await pushRefusedTask();
+
     expect(getPendingChangeCount(phone)).toBe(1);
   });
 

@@ -1,9 +1,10 @@
-/** Plays one seeded schedule of actions and faults on three phones of a new account. */
+/** Runs one seeded schedule of actions and faults on three phones of a new account. */
 import { fetchTestLoginTokens } from '@/dev/dev-api';
 import { createSeededRandom } from '@/dev/sample-data/seeded-random';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { createAuthSession } from '@/lib/api/auth-session';
 import { createMemberApi } from '@/lib/api/member-api';
+import { DAY_MS, HOUR_MS } from '@/lib/durations';
 import { importUserKey } from '@/lib/keys/keyring';
 import { RECORD_TYPES } from '@/lib/records/registry';
 import { nodeCipher } from '@/test/fakes/node-cipher';
@@ -13,8 +14,7 @@ import { SimulatedPhone } from './simulated-phone';
 import { USER_ACTIONS } from './user-actions';
 
 const PHONE_COUNT = 3;
-const HOUR_MS = 3_600_000;
-const YEAR_MS = 365 * 24 * HOUR_MS;
+const YEAR_MS = 365 * DAY_MS;
 const CLOCK_SKEWS_MS = [0, HOUR_MS, -HOUR_MS, YEAR_MS, -YEAR_MS];
 const IN_FLIGHT_STEP_PROBABILITY = 0.5;
 /** The server sends ten codes a day to one address. */
