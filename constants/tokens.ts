@@ -2,7 +2,7 @@
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const CARD_GAP = 14;
-export const RADIUS = { small: 10, tile: 14, card: 18, feature: 26, pill: 999 } as const;
+export const RADIUS = { tile: 14, card: 18, feature: 26, pill: 999 } as const;
 export const MIN_TOUCH_TARGET = 44;
 
 export const FONT_FAMILY = {

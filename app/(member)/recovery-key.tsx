@@ -1,11 +1,11 @@
 /** Shows every key of this phone, to copy or share. */
 import { Fragment, type ReactNode, useState } from 'react';
 
-import { useMember, useRecords } from '@/components/hooks/use-member';
+import { useMember } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
 import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
 import { RecoveryKeyCard } from '@/components/recovery/RecoveryKeyCard';
-import { useKeyStatus } from '@/components/recovery/use-key-status';
+import { useAreKeysSaved, useIsKeyMissing } from '@/components/recovery/use-key-status';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -15,17 +15,16 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { formatRecoveryKeys } from '@/lib/keys/recovery-key';
-import { hasLockedRecords } from '@/lib/records/locked-records';
 import { markKeysSaved } from '@/store/key-recovery';
 
 const STRINGS = RECOVERY_STRINGS.save;
 
 export default function RecoveryKeyScreen(): ReactNode {
   const member = useMember();
-  const { areKeysSaved, hasAccountKey } = useKeyStatus();
+  const areKeysSaved = useAreKeysSaved();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isCopied, setIsCopied] = useState(false);
-  const isKeyMissing = useRecords(hasLockedRecords) || !hasAccountKey;
+  const isKeyMissing = useIsKeyMissing();
   const { textSharing } = member.services;
   const keys = member.keyring.listKeys();
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { BadgeGrid } from '@/components/badges/BadgeGrid';
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useIsPremium, useRecords } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
 import { ActivityCalendar } from '@/components/report/ActivityCalendar';
@@ -20,7 +20,7 @@ import { rankHabitsByStreak } from '@/lib/report/overview';
 
 export default function ReportScreen(): ReactNode {
   const collections = useRecords((state) => state);
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const isPremium = useIsPremium();
   const rankedHabits = rankHabitsByStreak(collections, today);
   return (

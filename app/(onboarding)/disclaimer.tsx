@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAppStores } from '@/components/hooks/use-app-stores';
-import { DisclaimerPoints } from '@/components/onboarding/DisclaimerPoints';
 import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
-import { ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
+import { StatementList } from '@/components/ui/StatementList';
+import { DISCLAIMER_STATEMENTS, ONBOARDING_STRINGS } from '@/constants/strings/onboarding';
 
 const STRINGS = ONBOARDING_STRINGS.disclaimer;
 
@@ -28,7 +28,7 @@ export default function DisclaimerScreen(): ReactNode {
       <PageIntro icon="heart-outline" title={STRINGS.title}>
         {STRINGS.message}
       </PageIntro>
-      <DisclaimerPoints />
+      <StatementList statements={DISCLAIMER_STATEMENTS} />
     </Screen>
   );
 }

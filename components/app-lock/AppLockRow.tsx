@@ -4,10 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useLocalSetting, useMember } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Toggle } from '@/components/ui/Toggle';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { APP_LOCK_STRINGS as STRINGS } from '@/constants/strings/app-lock';
 import { IS_APP_LOCK_ENABLED } from '@/store/app-lock-store';
 
@@ -23,11 +21,13 @@ export function AppLockRow(): ReactNode {
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="lock-closed-outline" tone="success" />}
+      <ToggleRow
+        icon="lock-closed-outline"
+        tone="success"
         title={STRINGS.title}
         subtitle={STRINGS.hint}
-        trailing={<Toggle label={STRINGS.title} isOn={isEnabled} onChange={changeSetting} />}
+        isOn={isEnabled}
+        onChange={changeSetting}
       />
       <Sheet isOpen={isNoticeOpen} title={STRINGS.unavailable.title} onClose={() => setIsNoticeOpen(false)}>
         <AppText color="onSurfaceVariant">{STRINGS.unavailable.message}</AppText>

@@ -1,11 +1,9 @@
 /** The switches that add notes and the journal to the summary. */
 import type { ReactNode } from 'react';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Toggle } from '@/components/ui/Toggle';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { APPOINTMENT_STRINGS } from '@/constants/strings/appointment';
 import type { SummaryOptions } from '@/lib/appointment/summary';
 
@@ -35,18 +33,13 @@ export function PrivateTextOptions({ options, onChange }: PrivateTextOptionsProp
       <SectionHeader title={APPOINTMENT_STRINGS.privateText} />
       <ListCard>
         {ROWS.map(({ field, icon, title, hint }) => (
-          <ListRow
+          <ToggleRow
             key={field}
+            icon={icon}
             title={title}
             subtitle={hint}
-            leading={<IconTile icon={icon} />}
-            trailing={
-              <Toggle
-                label={title}
-                isOn={options[field]}
-                onChange={(isOn) => onChange({ ...options, [field]: isOn })}
-              />
-            }
+            isOn={options[field]}
+            onChange={(isOn) => onChange({ ...options, [field]: isOn })}
           />
         ))}
       </ListCard>

@@ -1,4 +1,4 @@
-/** When a badge was earned, or what it takes and how far along it is. */
+/** When a badge was earned, or its goal and progress. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

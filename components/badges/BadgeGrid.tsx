@@ -2,7 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -42,7 +42,7 @@ function BadgeCell({ status, onPress }: { status: BadgeStatus; onPress(): void }
 
 export function BadgeGrid(): ReactNode {
   const collections = useRecords((state) => state);
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   // The code outlives `isOpen`, so the sheet keeps its content while it slides out.
   const [detail, setDetail] = useState<{ code: BadgeCode; isOpen: boolean }>({
     code: BADGE_CODES[0],

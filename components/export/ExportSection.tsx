@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
-import { useMember, useRecords } from '@/components/hooks/use-member';
+import { useMember } from '@/components/hooks/use-member';
 import { LockedEntriesNotice } from '@/components/recovery/LockedEntriesNotice';
-import { useKeyStatus } from '@/components/recovery/use-key-status';
+import { useIsKeyMissing } from '@/components/recovery/use-key-status';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EXPORT_STRINGS } from '@/constants/strings/export';
 import { SPACING } from '@/constants/tokens';
-import { hasLockedRecords } from '@/lib/records/locked-records';
 import { shareCsvExport, shareJsonExport } from '@/store/export-actions';
 
 const CSV_ROWS = [
@@ -27,14 +26,13 @@ const CSV_ROWS = [
 
 export function ExportSection(): ReactNode {
   const member = useMember();
-  const { hasAccountKey } = useKeyStatus();
-  const hasLockedEntries = useRecords(hasLockedRecords);
+  const isKeyMissing = useIsKeyMissing();
   const sharing = useAsyncAction((shareExport: () => Promise<void>) =>
     shareExport().catch(() => member.toasts.showToast({ message: EXPORT_STRINGS.error })),
   );
   return (
     <>
-      {(!hasAccountKey || hasLockedEntries) && <LockedEntriesNotice title={EXPORT_STRINGS.lockedTitle} />}
+      {isKeyMissing && <LockedEntriesNotice title={EXPORT_STRINGS.lockedTitle} />}
       <Card style={styles.card}>
         <ListRow
           leading={<IconTile icon="download-outline" tone="success" size={48} />}

@@ -14,6 +14,7 @@ import { TODAY_STRINGS } from '@/constants/strings/today';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/tokens';
 import type { IsoDate } from '@/lib/app-date';
 import { formatCountdown } from '@/lib/countdown';
+import { MINUTE_MS } from '@/lib/durations';
 import type { StepSuggestion } from '@/lib/first-step/day-plan';
 import type { LocalSetting } from '@/store/local-settings-store';
 
@@ -83,7 +84,11 @@ export function StepCountdown({ step, date }: { step: StepSuggestion; date: IsoD
       text={STRINGS.formatMinutes(step.minutes)}
       label={STRINGS.formatStartCountdown(step.minutes)}
       onPress={() =>
-        setCountdown({ date, stepId: step.id, endsAtMs: clock.getTime().getTime() + step.minutes * 60_000 })
+        setCountdown({
+          date,
+          stepId: step.id,
+          endsAtMs: clock.getTime().getTime() + step.minutes * MINUTE_MS,
+        })
       }
     />
   );

@@ -1,7 +1,7 @@
 /** The header of Focus, with the cycle count and today's minutes. */
 import type { ReactNode } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { FOCUS_STRINGS } from '@/constants/strings/focus';
@@ -9,7 +9,7 @@ import { summarizeDailyFocus } from '@/lib/focus/daily-focus';
 import type { Timer } from '@/lib/focus/timer';
 
 export function FocusHeader({ timer }: { timer: Timer }): ReactNode {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const sessions = useRecords(({ focusSession }) => focusSession);
   const { cycleNumber, focusedMinutes } = summarizeDailyFocus(sessions, today, timer.session?.id);
   return (

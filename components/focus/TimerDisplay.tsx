@@ -22,7 +22,7 @@ const MAX_RING_SIZE = 288;
 /** Keeps the controls in view on a short screen. */
 const MAX_HEIGHT_RATIO = 0.37;
 
-/** `scale` is the ring's size as a part of `MAX_RING_SIZE`. */
+/** `scale` is the ring's size as a fraction of `MAX_RING_SIZE`. */
 function Clock({ seconds, scale }: { seconds: number; scale: number }): ReactNode {
   const { fontSize, lineHeight } = TYPOGRAPHY.timer;
   return (

@@ -28,7 +28,7 @@ const STROKE_WIDTH = 20;
 const RING_RADIUS = (VIEW_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 /** Steps of half a point look continuous, and spare a long phase from redrawing on every frame. */
-const STEPS_PER_TURN = 2 * CIRCUMFERENCE;
+const STEPS_PER_REVOLUTION = 2 * CIRCUMFERENCE;
 const PHASE_COLORS: Record<TimerPhase, { track: ColorRole; arc: ColorRole }> = {
   focus: { track: 'primaryContainer', arc: 'primary' },
   break: { track: 'successContainer', arc: 'success' },
@@ -48,7 +48,7 @@ function useRemainingRatio(timer: Timer): SharedValue<number> {
       const startRatio = remainingMs / getPhaseDurationMs(timer);
       ratio.set(startRatio);
       if (timer.status === 'paused' || remainingMs === 0) return;
-      const easing = Easing.steps(Math.ceil(startRatio * STEPS_PER_TURN));
+      const easing = Easing.steps(Math.ceil(startRatio * STEPS_PER_REVOLUTION));
       // Reduce Motion would jump to an empty ring, which misreports the time left.
       ratio.set(withTiming(0, { duration: remainingMs, easing, reduceMotion: ReduceMotion.Never }));
     }

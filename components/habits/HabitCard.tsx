@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CheckCircle } from '@/components/ui/CheckCircle';
@@ -42,7 +42,7 @@ interface HabitCardProps {
 
 export const HabitCard = memo(function HabitCard({ habit, recentDays }: HabitCardProps): ReactNode {
   const { formatTime } = useDateFormatter();
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const { status, checkedAt, toggleCheck } = useHabitDay(habit, today);
   const streak = useHabitStreak(habit);
 

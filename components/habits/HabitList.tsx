@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { NotificationPermissionNotice } from '@/components/reminders/NotificationPermissionNotice';
 import { Button } from '@/components/ui/Button';
@@ -82,7 +82,7 @@ function ListFooter({ habits }: { habits: readonly Habit[] }): ReactNode {
 }
 
 export function HabitList({ habits }: { habits: readonly Habit[] }): ReactNode {
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const checks = useRecords(({ habitCheck }) => habitCheck);
   const hasReminders = useRecords(({ habit }) => hasHabitReminders(habit));
   const listContentStyle = useListContentStyle();

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useMember } from '@/components/hooks/use-member';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -56,7 +56,7 @@ interface HabitMenuProps {
 
 export function HabitMenu({ habit, placement, onDeleted }: HabitMenuProps): ReactNode {
   const member = useMember();
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const { status } = useHabitDay(habit, today);
   const [isOpen, setIsOpen] = useState(false);
 

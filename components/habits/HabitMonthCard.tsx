@@ -2,14 +2,14 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MonthGrid } from '@/components/ui/MonthGrid';
 import { HABIT_STRINGS } from '@/constants/strings/habits';
 import { SPACING } from '@/constants/tokens';
-import { getIsoMonth, type IsoDate, listDatesInMonth } from '@/lib/app-date';
+import { getIsoMonth, type IsoDate, listDatesInMonth, parseIsoDate } from '@/lib/app-date';
 import { getHabitDayStatus } from '@/lib/habits/schedule';
 import type { Habit } from '@/lib/records/types';
 
@@ -21,7 +21,7 @@ const LEGEND_STATUSES = ['done', 'rest'] as const;
 
 const DayCell = memo(function DayCell({ habit, date }: { habit: Habit; date: IsoDate }): ReactNode {
   const { formatLongDate } = useDateFormatter();
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const { status } = useHabitDay(habit, date);
   const dateName = formatLongDate(date);
   return (
@@ -33,7 +33,7 @@ const DayCell = memo(function DayCell({ habit, date }: { habit: Habit; date: Iso
     >
       <DayMarker
         status={status === 'open' ? 'inactive' : status}
-        label={String(Number(date.slice('YYYY-MM-'.length)))}
+        label={String(parseIsoDate(date).getDate())}
         size={36}
         isToday={date === today}
       />
@@ -42,7 +42,7 @@ const DayCell = memo(function DayCell({ habit, date }: { habit: Habit; date: Iso
 });
 
 export function HabitMonthCard({ habit }: { habit: Habit }): ReactNode {
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const checks = useRecords(({ habitCheck }) => habitCheck);
   const [month, setMonth] = useState(getIsoMonth(today));
   const doneDates = listDatesInMonth(month).filter(

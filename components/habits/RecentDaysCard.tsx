@@ -1,7 +1,7 @@
 /** Today and the days that can still be checked, each with the time of its check. */
 import type { ReactNode } from 'react';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useDayName } from '@/components/hooks/use-day-name';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { ListCard } from '@/components/ui/ListCard';
@@ -35,7 +35,7 @@ function DayRow({ habit, date }: { habit: Habit; date: IsoDate }): ReactNode {
 }
 
 export function RecentDaysCard({ habit }: { habit: Habit }): ReactNode {
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const dates = listDatesEndingOn(today, BACKFILL_DAY_COUNT + 1).reverse();
   return (
     <ListCard>

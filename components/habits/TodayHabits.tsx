@@ -1,7 +1,7 @@
 /** Today's habits as chips that one tap checks. */
 import { memo, type ReactNode } from 'react';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -15,7 +15,7 @@ import { useHabitProgress } from './use-habit-progress';
 
 const HabitChip = memo(function HabitChip({ habit }: { habit: Habit }): ReactNode {
   const { formatTime } = useDateFormatter();
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const { status, checkedAt, toggleCheck } = useHabitDay(habit, today);
   const isDone = status === 'done';
   const checkTime = checkedAt && formatTime(checkedAt);

@@ -63,6 +63,6 @@ export function WeekStrip({ habit, days }: { habit: Habit; days: RecentDay[] }):
 const styles = StyleSheet.create({
   strip: { flex: 1, flexDirection: 'row' },
   cell: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  // Where seven targets do not fit, the days that cannot be tapped give up their width.
+  // Where seven targets do not fit, only the read-only days shrink.
   editableCell: { minWidth: MIN_TOUCH_TARGET },
 });

@@ -81,7 +81,7 @@ export function WeekdayPicker({ weekdays, errorMessage, onChange }: WeekdayPicke
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.sm },
-  // The margins take back the height that the link's touch target adds.
+  // Negative margins offset the height that the link's touch target adds.
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,14 @@
 /** The habits that are due today, and how many of them are done. */
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { listHabits } from '@/lib/habits/habits';
 import { countDoneHabits, listDueHabits } from '@/lib/habits/schedule';
 import type { Habit } from '@/lib/records/types';
 
 export function useHabitProgress(): { dueHabits: Habit[]; doneCount: number } {
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const dueHabits = useRecords(
     useShallow(({ habit, habitCheck }) => listDueHabits(listHabits(habit), habitCheck, today)),
   );

@@ -1,7 +1,7 @@
 /** The last seven days with their labels, formatted once for every card in the list. */
 import { useMemo } from 'react';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { getWeekday, type IsoDate, listDatesEndingOn } from '@/lib/app-date';
 import { isEditableDate } from '@/lib/habits/schedule';
 
@@ -14,7 +14,7 @@ export interface RecentDay {
 }
 
 export function useRecentDays(): RecentDay[] {
-  const today = useDeviceState((state) => state.appDate);
+  const today = useAppDate();
   const { formatWeekday } = useDateFormatter();
   return useMemo(
     () =>

@@ -2,6 +2,7 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import type { IsoDate } from '@/lib/app-date';
 import { createDateFormatter, type DateFormatter } from '@/lib/date-formatter';
 import type { Services } from '@/lib/services';
 import type { AppStores } from '@/store/app-stores';
@@ -22,6 +23,10 @@ export function useServices(): Services {
 
 export function useDeviceState<Value>(selector: (state: DeviceState) => Value): Value {
   return useStore(useAppStores().device.state, selector);
+}
+
+export function useAppDate(): IsoDate {
+  return useDeviceState(({ appDate }) => appDate);
 }
 
 export function useSessionState(): SessionState {

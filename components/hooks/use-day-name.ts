@@ -1,10 +1,11 @@
 /** Names a date relative to today. */
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { countDaysBetween, getWeekday, getYear, type IsoDate } from '@/lib/app-date';
 
+import { useAppDate, useDateFormatter } from './use-app-stores';
+
 export function useDayName(): (date: IsoDate) => string {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const { formatDateWithYear, formatShortDate, formatWeekday } = useDateFormatter();
   return (date) => {
     const ageInDays = countDaysBetween(date, today);

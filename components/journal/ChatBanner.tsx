@@ -8,6 +8,7 @@ import { HelpButton } from '@/components/navigation/HelpButton';
 import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { StatementList } from '@/components/ui/StatementList';
 import { Tag } from '@/components/ui/Tag';
 import { TextLink } from '@/components/ui/TextLink';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,7 +17,6 @@ import { JOURNAL_STRINGS as STRINGS } from '@/constants/strings/journal';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@/constants/tokens';
 import type { JournalSession } from '@/lib/records/types';
 
-import { ConsentPoints } from './ConsentPoints';
 import { openJournalEntry } from './journal-navigation';
 
 /** Keeps the banner and Help on one row of a narrow screen. */
@@ -60,7 +60,7 @@ export function ChatBanner({ chat, isWaitingForReply, hasHelpButton }: ChatBanne
           />
         )}
         <Sheet isOpen={isSheetOpen} title={STRINGS.consent.aboutTitle} onClose={() => setIsSheetOpen(false)}>
-          <ConsentPoints />
+          <StatementList statements={STRINGS.consent.statements} />
           <Button
             label={STRINGS.consent.withdraw}
             variant="tonal"

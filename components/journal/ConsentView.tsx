@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { DisclaimerFooter } from '@/components/ui/DisclaimerFooter';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatementList } from '@/components/ui/StatementList';
 import { TextLink } from '@/components/ui/TextLink';
 import { JOURNAL_STRINGS as STRINGS } from '@/constants/strings/journal';
 
-import { ConsentPoints } from './ConsentPoints';
 import { JournalHeader } from './JournalHeader';
 import { setJournalMode } from './journal-navigation';
 
@@ -17,7 +17,7 @@ export function ConsentView({ onAgree }: { onAgree(): void }): ReactNode {
   return (
     <Screen header={<JournalHeader mode="chat" />}>
       <SectionHeader title={STRINGS.consent.title} />
-      <ConsentPoints />
+      <StatementList statements={STRINGS.consent.statements} />
       <View style={styles.actions}>
         <Button label={STRINGS.consent.agree} onPress={onAgree} />
         <TextLink label={STRINGS.writeInstead} onPress={() => setJournalMode('note')} />

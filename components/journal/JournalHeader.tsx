@@ -1,4 +1,4 @@
-/** The Journal tab's header and its mode switch, which gives way to the keyboard. */
+/** The Journal tab's header and its mode switch, which is hidden while the keyboard is visible. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-/** Shown when a free member has used the day's messages. It always leads on to writing or to a person. */
+/** Shown when a free member has used the day's messages. It always links to a note and the hotlines. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-/** Says why the chat cannot reply, and offers a way to go on. */
+/** Says why the chat cannot reply, and offers a new sign-in or a private note. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

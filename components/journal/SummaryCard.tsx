@@ -1,4 +1,4 @@
-/** A saved chat's summary, or the way to get one. */
+/** A saved chat's summary, or the button that requests one. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';

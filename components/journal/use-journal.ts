@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDeviceState } from '@/components/hooks/use-app-stores';
 import { useIsPremium, useLocalSetting, useMember, useRecords } from '@/components/hooks/use-member';
 import { getIsoMonth, listDatesEndingOn } from '@/lib/app-date';
 import { findCrisisMessage, listSessionMessages } from '@/lib/journal/journal-sessions';
@@ -30,7 +30,7 @@ export function useSessionMessages(sessionId: string | undefined): JournalMessag
 
 /** True if a chat or note of today or yesterday, ended or not, contains crisis language. */
 export function useHasRecentCrisisMessage(): boolean {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const sessions = useRecords(({ journalSession }) => journalSession);
   const messages = useRecords(({ journalMessage }) => journalMessage);
   return useMemo(

@@ -1,8 +1,8 @@
-/** Today's article, and the way into Learn. */
+/** Today's article, and the link to Learn. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextLink } from '@/components/ui/TextLink';
 import { LEARN_STRINGS } from '@/constants/strings/learn';
@@ -11,7 +11,7 @@ import { getDailyArticle } from '@/lib/learn/articles';
 import { ArticleList } from './ArticleList';
 
 export function ArticleSuggestion(): ReactNode {
-  const appDate = useDeviceState((state) => state.appDate);
+  const appDate = useAppDate();
   return (
     <>
       <SectionHeader

@@ -1,4 +1,4 @@
-/** Optional feeling words that fit the chosen face. They stay folded until asked for. */
+/** Optional feeling words for `score`. The list starts collapsed unless `feelings` has a word. */
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +29,7 @@ export function FeelingPicker({ score, feelings, onChange }: FeelingPickerProps)
     );
   }
 
-  // Words chosen under another face stay visible, so that they can be removed.
+  // Words chosen for another score stay visible, so that they can be removed.
   const words = [...new Set([...FEELING_WORDS[score], ...feelings])];
   return (
     <>

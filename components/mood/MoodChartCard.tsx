@@ -1,7 +1,7 @@
 /** The average and the chart of the last `dayCount` days. */
 import type { ReactNode } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
@@ -14,7 +14,7 @@ import { MoodChart } from './MoodChart';
 
 export function MoodChartCard({ dayCount }: { dayCount: number }): ReactNode {
   const entries = useRecords(({ moodEntry }) => moodEntry);
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const dates = listDatesEndingOn(today, dayCount);
   return (
     <Card>

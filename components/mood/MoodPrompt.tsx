@@ -38,7 +38,7 @@ function describeEntry({ content }: MoodEntry): string {
   return `${MOOD_SCORE_LABELS[content.score]} · ${content.note ? STRINGS.edit : STRINGS.addNote}`;
 }
 
-function SavedCheckIn({ entry }: { entry: MoodEntry }): ReactNode {
+function SavedEntryCard({ entry }: { entry: MoodEntry }): ReactNode {
   const member = useMember();
   const hasLargeText = useHasLargeText();
   const isNarrowScreen = useIsNarrowScreen();
@@ -86,7 +86,7 @@ export function MoodPrompt(): ReactNode {
   const hasLargeText = useHasLargeText();
   const entry = useRecords(({ moodEntry }) => findMoodEntry(moodEntry, currentSlot));
 
-  if (entry) return <SavedCheckIn entry={entry} />;
+  if (entry) return <SavedEntryCard entry={entry} />;
   return (
     <Card style={styles.promptCard}>
       <View style={styles.row}>

@@ -8,7 +8,7 @@ import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MoodFace } from '@/components/ui/MoodFace';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { PaginationButton } from '@/components/ui/PaginationButton';
 import { useTheme } from '@/components/ui/theme';
 import { PEBBLE_GRADIENTS } from '@/constants/artwork';
 import { MOOD_STRINGS } from '@/constants/strings/mood';
@@ -79,21 +79,15 @@ export function MoodYearCard(): ReactNode {
         entries={listMoodEntriesOnDates(entries, months.flatMap(listDatesInMonth))}
         label={STRINGS.formatYearAverage(year)}
       >
-        <RoundButton
-          icon="chevron-back"
+        <PaginationButton
+          direction="back"
           label={STRINGS.previousYear}
-          variant="tonal"
-          isRepeatable
-          size={36}
           disabled={year <= firstYear}
           onPress={() => setYear(year - 1)}
         />
-        <RoundButton
-          icon="chevron-forward"
+        <PaginationButton
+          direction="forward"
           label={STRINGS.nextYear}
-          variant="tonal"
-          isRepeatable
-          size={36}
           disabled={year >= currentYear}
           onPress={() => setYear(year + 1)}
         />

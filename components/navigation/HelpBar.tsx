@@ -1,4 +1,4 @@
-/** The header of a screen that has no way back, so that Help stays one tap away. */
+/** The header of a screen that has no back button, so that Help stays one tap away. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -11,7 +11,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { findPreviousAccount, type PreviousAccount } from '@/store/previous-account';
 
-import { RecoveryInterruptedNotice } from './RecoveryKeyForm';
+import { RecoveryInterruptedNotice } from './RecoveryInterruptedNotice';
 
 const STRINGS = RECOVERY_STRINGS.previousAccount;
 
@@ -22,7 +22,7 @@ export function PreviousAccountNotice(): ReactNode {
   const isErasing = choice === 'erase';
 
   useEffect(() => {
-    // Another account's unreadable data is no fault of this one. The next launch looks again.
+    // A read error in the previous account's data does not affect this account. The next launch retries.
     findPreviousAccount(member).then(setPreviousAccount, () => undefined);
   }, [member]);
 

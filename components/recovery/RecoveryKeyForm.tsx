@@ -5,28 +5,19 @@ import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import type { RecoveryKeyError } from '@/lib/keys/recovery-key';
 
+import { RecoveryInterruptedNotice } from './RecoveryInterruptedNotice';
+
 const STRINGS = RECOVERY_STRINGS.enter;
 
 interface RecoveryKeyFormProps extends PropsWithChildren {
   header: ReactNode;
   onSubmit(input: string): Promise<RecoveryKeyError | null>;
-}
-
-export function RecoveryInterruptedNotice(): ReactNode {
-  return (
-    <Notice
-      icon="cloud-offline-outline"
-      title={STRINGS.interruptedTitle}
-      message={STRINGS.interruptedMessage}
-    />
-  );
 }
 
 export function RecoveryKeyForm({ header, onSubmit, children }: RecoveryKeyFormProps): ReactNode {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useLocalSetting, useMember } from '@/components/hooks/use-member';
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
@@ -11,7 +11,7 @@ import { getAppDate, type IsoDate } from '@/lib/app-date';
 import { isRecoveryPromptDue } from '@/lib/keys/recovery-prompt';
 import type { LocalSetting } from '@/store/local-settings-store';
 
-import { useKeyStatus } from './use-key-status';
+import { useAreKeysSaved } from './use-key-status';
 
 const DISMISSED_DATE: LocalSetting<IsoDate | null> = {
   name: 'recoveryPromptDismissedDate',
@@ -19,12 +19,12 @@ const DISMISSED_DATE: LocalSetting<IsoDate | null> = {
 };
 
 export function RecoveryKeyPrompt(): ReactNode {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const accountCreationDate = useStore(useMember().profile.state, ({ createdAt }) =>
     getAppDate(new Date(createdAt)),
   );
   const [dismissedDate, setDismissedDate] = useLocalSetting(DISMISSED_DATE);
-  const { areKeysSaved } = useKeyStatus();
+  const areKeysSaved = useAreKeysSaved();
 
   if (areKeysSaved || !isRecoveryPromptDue({ accountCreationDate, dismissedDate, today })) return null;
   return (

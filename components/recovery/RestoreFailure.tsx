@@ -1,4 +1,4 @@
-/** Says why the first pull has stopped, and offers the way on. */
+/** Says why the first pull has stopped, and offers a retry or a new sign-in. */
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 

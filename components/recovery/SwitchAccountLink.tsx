@@ -1,4 +1,4 @@
-/** The way out of a screen that blocks the account. It erases nothing. */
+/** Returns to Welcome from a screen that blocks the account. It erases nothing. */
 import type { ReactNode } from 'react';
 
 import { useAppStores } from '@/components/hooks/use-app-stores';

@@ -2,7 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -54,7 +54,7 @@ function CalendarDay({ date, isToday }: { date: IsoDate; isToday: boolean }): Re
 }
 
 export function ActivityCalendar(): ReactNode {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const [month, setMonth] = useState(getIsoMonth(today));
   const firstMonth = useRecords((collections) => findFirstActivityMonth(collections, today));
   const actionCount = useRecords((collections) =>

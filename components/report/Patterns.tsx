@@ -1,7 +1,7 @@
 /** The Premium deep view. */
 import type { ReactNode } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -21,7 +21,7 @@ const STRINGS = REPORT_STRINGS.patterns;
 
 export function Patterns(): ReactNode {
   const collections = useRecords((state) => state);
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const dates = listDatesEndingOn(today, PATTERN_DAY_COUNT);
   return (
     <>

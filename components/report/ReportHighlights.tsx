@@ -1,7 +1,7 @@
 /** The longest current streak and the recent mood average. */
 import type { ReactNode } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { IconTile } from '@/components/ui/IconTile';
 import { MoodFace } from '@/components/ui/MoodFace';
@@ -12,9 +12,9 @@ import { formatAverageScore, roundToScore } from '@/lib/mood/mood-entries';
 import { computeRecentMoodAverage, MOOD_AVERAGE_DAY_COUNT, type RankedHabit } from '@/lib/report/overview';
 
 export function ReportHighlights({ rankedHabits }: { rankedHabits: readonly RankedHabit[] }): ReactNode {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const moodAverage = useRecords(({ moodEntry }) => computeRecentMoodAverage(moodEntry, today));
-  const longest = rankedHabits.find(({ currentStreak }) => currentStreak > 0);
+  const topHabit = rankedHabits.find(({ currentStreak }) => currentStreak > 0);
   const moodIcon =
     moodAverage === null ? (
       <Pebble gradient="disabled" face="calm" width={44} />
@@ -26,8 +26,8 @@ export function ReportHighlights({ rankedHabits }: { rankedHabits: readonly Rank
     <StatisticRow>
       <StatisticTile
         icon={<IconTile icon="flame-outline" tone="warning" size={44} />}
-        value={longest ? REPORT_STRINGS.formatDays(longest.currentStreak) : REPORT_STRINGS.noValue}
-        label={longest?.habit.name ?? REPORT_STRINGS.streak}
+        value={topHabit ? REPORT_STRINGS.formatDays(topHabit.currentStreak) : REPORT_STRINGS.noValue}
+        label={topHabit?.habit.name ?? REPORT_STRINGS.streak}
       />
       <StatisticTile
         icon={moodIcon}

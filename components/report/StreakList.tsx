@@ -21,7 +21,7 @@ function StreakTag({ habit, currentStreak, isStreakReset }: RankedHabit): ReactN
   const label = REPORT_STRINGS.formatDays(currentStreak);
   if (habit.archived)
     return <Tag label={currentStreak > 0 ? `${STRINGS.paused} · ${label}` : STRINGS.paused} tone="neutral" />;
-  if (isStreakReset) return <Tag label={STRINGS.freshStart} tone="success" />;
+  if (isStreakReset) return <Tag label={STRINGS.streakReset} tone="success" />;
   return currentStreak > 0 && <Tag label={label} icon="flame" tone="warning" />;
 }
 

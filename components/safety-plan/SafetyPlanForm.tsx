@@ -1,4 +1,4 @@
-/** Adds or edits one line of the safety plan. The input is a draft on this phone until it is saved. */
+/** Adds or edits one item of the safety plan. The input is a draft on this phone until it is saved. */
 import { type ReactNode, useState } from 'react';
 
 import { useAsyncAction } from '@/components/hooks/use-async-action';
@@ -38,7 +38,7 @@ const ERROR_MESSAGES: Record<FormError, { text?: string; phoneNumber?: string; f
 
 interface SafetyPlanFormProps {
   section: SafetyPlanSection;
-  /** Null for a new line. */
+  /** Null for a new item. */
   item: ReadableSafetyPlanItem | null;
   onFinished(): void;
 }
@@ -49,9 +49,9 @@ export function SafetyPlanForm({ section, item, onFinished }: SafetyPlanFormProp
   const [error, setError] = useState<FormError | null>(null);
   const input = draft ?? { text: item?.content.text ?? '', phoneNumber: item?.content.phoneNumber ?? '' };
   const errorMessages = error ? ERROR_MESSAGES[error] : {};
-  const { textLabel, ideas } = STRINGS.sections[section];
+  const { textLabel, suggestions } = STRINGS.sections[section];
 
-  const write = useAsyncAction(async (writeRecord: () => Promise<boolean>) => {
+  const writeAction = useAsyncAction(async (writeRecord: () => Promise<boolean>) => {
     if (await writeRecord()) onFinished();
     else setError('writeFailed');
   });
@@ -65,7 +65,7 @@ export function SafetyPlanForm({ section, item, onFinished }: SafetyPlanFormProp
     const content = buildSafetyPlanContent(section, input);
     const inputError = validateSafetyPlanContent(content);
     setError(inputError);
-    if (!inputError) void write.run(() => saveSafetyPlanItem(member, item, content));
+    if (!inputError) void writeAction.run(() => saveSafetyPlanItem(member, item, content));
   }
 
   return (
@@ -88,13 +88,13 @@ export function SafetyPlanForm({ section, item, onFinished }: SafetyPlanFormProp
           onChangeText={(phoneNumber) => changeInput({ phoneNumber })}
         />
       )}
-      {input.text === '' && ideas.length > 0 && (
+      {input.text === '' && suggestions.length > 0 && (
         <>
           <AppText variant="caption" color="onSurfaceVariant">
-            {STRINGS.ideas}
+            {STRINGS.suggestions}
           </AppText>
           <ChipGroup>
-            {ideas.map((text) => (
+            {suggestions.map((text) => (
               <Chip key={text} label={text} onPress={() => changeInput({ text })} />
             ))}
           </ChipGroup>
@@ -106,7 +106,7 @@ export function SafetyPlanForm({ section, item, onFinished }: SafetyPlanFormProp
         <TextLink
           label={STRINGS.remove}
           color="destructive"
-          onPress={() => write.run(() => deleteSafetyPlanItem(member, item))}
+          onPress={() => writeAction.run(() => deleteSafetyPlanItem(member, item))}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-/** One section of the safety plan. It reads as plain lines until the user asks to edit. */
+/** One section of the safety plan. Its items are read-only until the user taps Edit. */
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import type { ReadableSafetyPlanItem } from '@/lib/safety-plan/safety-plan';
 import { getSafetyPlanDraftSetting } from '@/store/safety-plan-actions';
 
 import { SafetyPlanForm } from './SafetyPlanForm';
-import { SafetyPlanLine } from './SafetyPlanLine';
+import { SafetyPlanItemRow } from './SafetyPlanItemRow';
 
 const SECTION_TILES: Record<SafetyPlanSection, { icon: IconName; tone: Tone }> = {
   warningSigns: { icon: 'eye-outline', tone: 'warning' },
@@ -35,12 +35,12 @@ interface SafetyPlanSectionCardProps {
 
 export function SafetyPlanSectionCard({ section, items }: SafetyPlanSectionCardProps): ReactNode {
   const { title, hint, addLabel } = STRINGS.sections[section];
-  const [newLineDraft] = useLocalSetting(getSafetyPlanDraftSetting(section, null));
+  const [newItemDraft] = useLocalSetting(getSafetyPlanDraftSetting(section, null));
   const [isEditing, setIsEditing] = useState(false);
   const [isFormOpen, setIsFormOpen] = useState(false);
   const [formItem, setFormItem] = useState<ReadableSafetyPlanItem | null>(null);
   const isEmpty = items.length === 0;
-  const hasDraft = Boolean(newLineDraft?.text || newLineDraft?.phoneNumber);
+  const hasDraft = Boolean(newItemDraft?.text || newItemDraft?.phoneNumber);
 
   function openForm(item: ReadableSafetyPlanItem | null): void {
     setFormItem(item);
@@ -67,7 +67,7 @@ export function SafetyPlanSectionCard({ section, items }: SafetyPlanSectionCardP
       </View>
       {isEmpty && <AppText color="onSurfaceVariant">{hint}</AppText>}
       {items.map((item) => (
-        <SafetyPlanLine
+        <SafetyPlanItemRow
           key={item.id}
           content={item.content}
           isEditing={isEditing}

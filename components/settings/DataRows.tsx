@@ -2,19 +2,17 @@
 import type { ReactNode } from 'react';
 
 import { AppLockRow } from '@/components/app-lock/AppLockRow';
-import { useRecords } from '@/components/hooks/use-member';
-import { useKeyStatus } from '@/components/recovery/use-key-status';
+import { useAreKeysSaved, useIsKeyMissing } from '@/components/recovery/use-key-status';
 import { ListCard } from '@/components/ui/ListCard';
 import { PRIVACY_STRINGS } from '@/constants/strings/privacy';
 import { RECOVERY_STRINGS } from '@/constants/strings/recovery';
 import { SETTINGS_STRINGS as STRINGS } from '@/constants/strings/settings';
-import { hasLockedRecords } from '@/lib/records/locked-records';
 
 import { SettingsRow } from './SettingsRow';
 
 export function DataRows(): ReactNode {
-  const { areKeysSaved, hasAccountKey } = useKeyStatus();
-  const isKeyMissing = useRecords(hasLockedRecords) || !hasAccountKey;
+  const areKeysSaved = useAreKeysSaved();
+  const isKeyMissing = useIsKeyMissing();
   return (
     <ListCard>
       <SettingsRow

@@ -2,7 +2,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useMember } from '@/components/hooks/use-member';
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +30,7 @@ export const CompletedTaskRow = memo(function CompletedTaskRow({
 }: CompletedTaskRowProps): ReactNode {
   const member = useMember();
   const formatter = useDateFormatter();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const deleteAction = useDeleteAction(task);
   const hasLargeText = useHasLargeText();
   const restoreLabel = STRINGS.formatRestore(task.title);

@@ -2,7 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useDateFormatter, useDeviceState, useServices } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter, useServices } from '@/components/hooks/use-app-stores';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { useIsNarrowScreen } from '@/components/ui/breakpoints';
@@ -20,7 +20,7 @@ interface DueDatePickerProps {
 export function DueDatePicker({ dueDate, onChange }: DueDatePickerProps): ReactNode {
   const { DateTimePicker } = useServices();
   const formatter = useDateFormatter();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const isNarrowScreen = useIsNarrowScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const quickDates = [today, shiftDate(today, 1)];

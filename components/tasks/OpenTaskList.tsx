@@ -1,7 +1,7 @@
 /** Every open task, grouped by when it is due. */
 import { type ReactNode, useMemo } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { IllustratedMessage } from '@/components/ui/IllustratedMessage';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
 import { groupBy } from '@/lib/arrays';
@@ -12,7 +12,7 @@ import { TaskRow } from './TaskRow';
 import { useOpenTasks } from './use-open-tasks';
 
 export function OpenTaskList(): ReactNode {
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const { tasks, checkTask } = useOpenTasks();
   const sections = useMemo(() => {
     const tasksByGroup = groupBy(tasks, (task) => getDueGroup(task, today));

@@ -1,7 +1,7 @@
 /** After a period of inactivity, offers to keep one past-due task and clear the dates of the rest. */
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDeviceState } from '@/components/hooks/use-app-stores';
 import { useLocalSetting, useMember, useRecords } from '@/components/hooks/use-member';
 import { SuggestionCard } from '@/components/ui/SuggestionCard';
 import { TASK_STRINGS } from '@/constants/strings/tasks';
@@ -19,7 +19,7 @@ const STRINGS = TASK_STRINGS.returnPrompt;
 
 export function ReturnPrompt(): ReactNode {
   const member = useMember();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const isAppActive = useDeviceState(({ lifecycleState }) => lifecycleState === 'active');
   const collection = useRecords(({ task }) => task);
   const [promptDate, setPromptDate] = useLocalSetting(RETURN_PROMPT_DATE);

@@ -23,7 +23,7 @@ import type { Task } from '@/lib/records/types';
 import { deleteTask } from '@/store/task-actions';
 
 const DELETE_BUTTON_WIDTH = 80;
-/** The part of the screen's width that a swipe must cover to delete. */
+/** The fraction of the screen's width that a swipe must cover to delete. */
 const FULL_SWIPE_RATIO = 0.55;
 /** The library's default of 2 pt turns a slightly moving tap into a swipe. */
 const SWIPE_START_DISTANCE = 10;

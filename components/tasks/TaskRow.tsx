@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter } from '@/components/hooks/use-app-stores';
 import { useMember } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -27,7 +27,7 @@ interface TaskRowProps {
 export const TaskRow = memo(function TaskRow({ task, isTodayLabelHidden, onCheck }: TaskRowProps): ReactNode {
   const { focus } = useMember();
   const formatter = useDateFormatter();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const deleteAction = useDeleteAction(task);
 
   const isDone = task.status === 'done';

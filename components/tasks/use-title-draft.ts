@@ -9,7 +9,7 @@ import { getTitleError } from '@/lib/tasks/task-input';
 import { normalizeSingleLine } from '@/lib/text';
 import type { TitleDraftSetting } from '@/store/task-drafts';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+const REPEATED_SUBMIT_INTERVAL_MS = 500;
 
 /** Receives a valid, normalized title. The draft is kept if it resolves to false. */
 export type SaveTitle = (title: string) => Promise<boolean>;
@@ -34,7 +34,7 @@ export function useTitleDraft(setting: TitleDraftSetting, saveTitle: SaveTitle, 
     const nowMs = clock.getTime().getTime();
     if (errorMessage) {
       // The second tap of a double tap finds the field already cleared, which needs no message.
-      setHasSubmitted(nowMs - savedAtMsRef.current > DOUBLE_TAP_INTERVAL_MS);
+      setHasSubmitted(nowMs - savedAtMsRef.current > REPEATED_SUBMIT_INTERVAL_MS);
     } else if (await saveTitle(title)) {
       savedAtMsRef.current = nowMs;
       setDraft(null);

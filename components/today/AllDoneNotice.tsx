@@ -1,4 +1,4 @@
-/** Appears once nothing on Today is waiting for a tap. */
+/** Appears once Today has no pending item. */
 import type { ReactNode } from 'react';
 
 import { useDayPlan } from '@/components/first-step/use-day-plan';

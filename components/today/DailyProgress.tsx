@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate } from '@/components/hooks/use-app-stores';
 import { useRecords } from '@/components/hooks/use-member';
 import { AppText } from '@/components/ui/AppText';
 import { Hills } from '@/components/ui/Hills';
@@ -21,7 +21,7 @@ import { DailyProgressIllustration } from './DailyProgressIllustration';
 export function DailyProgress(): ReactNode {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const completedActionCount = useRecords((collections) => countActionsOnDate(collections, today));
   const lowMoodCount = useRecords(
     ({ moodEntry }) =>
@@ -34,7 +34,7 @@ export function DailyProgress(): ReactNode {
     <View style={[styles.scene, !hasLargeText && styles.row]}>
       <Hills />
       <View style={[styles.summary, !hasLargeText && styles.summaryInRow]}>
-        <AppText variant="heading">{TODAY_STRINGS.formatWins(completedActionCount)}</AppText>
+        <AppText variant="heading">{TODAY_STRINGS.formatActionCount(completedActionCount)}</AppText>
         <Touchable
           aria-label={pointsLabel}
           accessibilityHint={TODAY_STRINGS.reportHint}

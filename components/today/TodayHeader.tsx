@@ -1,8 +1,8 @@
-/** The greeting, the app date and the way to Settings. */
+/** The greeting, the app date and the Settings button. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
+import { useAppDate, useDateFormatter, useDeviceState } from '@/components/hooks/use-app-stores';
 import { useDayPeriod } from '@/components/hooks/use-day-period';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -16,7 +16,7 @@ export function TodayHeader(): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
   const greeting = TODAY_STRINGS.greetings[useDayPeriod()];
   const { formatLongDate, formatShortDate, formatWeekday } = useDateFormatter();
-  const today = useDeviceState(({ appDate }) => appDate);
+  const today = useAppDate();
   const isAfterMidnight = useDeviceState(({ appDate, calendarDate }) => appDate !== calendarDate);
   const weekdayName = formatWeekday(getWeekday(today), 'long');
   const dateText =
@@ -25,7 +25,7 @@ export function TodayHeader(): ReactNode {
   return (
     <TabHeader
       title={hasLargeText ? COMMON_STRINGS.today : greeting}
-      subtitle={isAfterMidnight ? TODAY_STRINGS.formatStillPreviousDay(weekdayName) : dateText}
+      subtitle={isAfterMidnight ? TODAY_STRINGS.formatAfterMidnight(weekdayName) : dateText}
       trailing={
         <RoundButton
           icon="settings-outline"

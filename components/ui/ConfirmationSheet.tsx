@@ -1,4 +1,4 @@
-/** Asks before an action that is hard to take back. */
+/** Asks before an action that is hard to undo. */
 import type { ReactNode } from 'react';
 
 import { COMMON_STRINGS } from '@/constants/strings/common';

@@ -13,13 +13,7 @@ import { useHasLargeText } from './breakpoints';
 interface ListRowProps extends Partial<
   Pick<
     TouchableProps,
-    | 'onPress'
-    | 'role'
-    | 'aria-checked'
-    | 'aria-label'
-    | 'disabled'
-    | 'accessibilityActions'
-    | 'onAccessibilityAction'
+    'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
   >
 > {
   title: string;

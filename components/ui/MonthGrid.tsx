@@ -8,14 +8,14 @@ import { SPACING } from '@/constants/tokens';
 import { type IsoDate, type IsoMonth, listMonthWeeks, shiftMonth } from '@/lib/app-date';
 
 import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
+import { PaginationButton } from './PaginationButton';
 import { useHasLargeText } from './breakpoints';
 
 interface MonthGridProps {
   month: IsoMonth;
   firstMonth: IsoMonth;
   lastMonth: IsoMonth;
-  subtitle?: string;
+  subtitle: string;
   onChangeMonth(month: IsoMonth): void;
   renderDay(date: IsoDate): ReactNode;
 }
@@ -38,28 +38,20 @@ export function MonthGrid({
           <AppText role="heading" variant="section">
             {formatMonth(month)}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <AppText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
         </View>
         <View style={styles.buttons}>
-          <RoundButton
-            icon="chevron-back"
+          <PaginationButton
+            direction="back"
             label={COMMON_STRINGS.previousMonth}
-            variant="tonal"
-            isRepeatable
-            size={36}
             disabled={month <= firstMonth}
             onPress={() => onChangeMonth(shiftMonth(month, -1))}
           />
-          <RoundButton
-            icon="chevron-forward"
+          <PaginationButton
+            direction="forward"
             label={COMMON_STRINGS.nextMonth}
-            variant="tonal"
-            isRepeatable
-            size={36}
             disabled={month >= lastMonth}
             onPress={() => onChangeMonth(shiftMonth(month, 1))}
           />

@@ -23,7 +23,7 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  // The margins take back the height that a trailing link's touch target adds.
+  // Negative margins offset the height that a trailing link's touch target adds.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

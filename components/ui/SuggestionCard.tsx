@@ -1,4 +1,4 @@
-/** An offer that the user can take or put off. */
+/** An offer that the user can accept or dismiss. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

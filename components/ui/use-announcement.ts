@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useIsHiddenByLock } from '@/components/app-lock/LockBoundary';
 
 /** A message that changes with each keystroke is spoken once, when it has been stable for this long. */
-export const ANNOUNCEMENT_DEBOUNCE_MS = 500;
+const ANNOUNCEMENT_DEBOUNCE_MS = 500;
 
 /** Silent for a null `message`, under the app lock, and on a screen that is mounted but not in view. */
 export function useAnnouncement(message: string | null): void {

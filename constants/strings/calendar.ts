@@ -1,7 +1,7 @@
 /** Text of the calendar strip and the calendar settings. */
 import { formatCount } from './common';
 
-export const CALENDAR_POINTS = [
+export const CALENDAR_STATEMENTS = [
   { icon: 'eye-outline', title: 'Read-only', text: 'Pebblestep never adds, moves or deletes an event.' },
   { icon: 'today-outline', title: 'Only today', text: 'The rest of the week can wait.' },
   {

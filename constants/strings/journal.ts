@@ -15,7 +15,7 @@ export const JOURNAL_STRINGS = {
     aboutTitle: 'About this chat',
     agree: 'I agree, let’s chat',
     withdraw: 'Turn off AI chat',
-    points: [
+    statements: [
       {
         icon: 'sparkles-outline',
         tone: 'primary',

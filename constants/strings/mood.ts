@@ -69,7 +69,7 @@ export const MOOD_STRINGS = {
     emptyChart: 'No check-ins to show',
     formatMonthSummary: (month: string, average: string, count: number) =>
       `${month}: average ${average} from ${formatCount(count, 'check-in')}`,
-    checkIns: 'Check-ins',
+    entries: 'Check-ins',
     add: 'Add one',
     emptyTitle: 'No check-ins yet',
     emptyMessage: 'One tap is all it takes. Your mornings and evenings will show up here.',

@@ -1,7 +1,7 @@
 /** Text of the welcome, consent and sign-in screens. */
 import { formatCount } from './common';
 
-export const DISCLAIMER_POINTS = [
+export const DISCLAIMER_STATEMENTS = [
   {
     icon: 'leaf-outline',
     tone: 'success',

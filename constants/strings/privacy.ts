@@ -10,7 +10,7 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'Our server can’t read',
     tone: 'success',
-    points: [
+    statements: [
       {
         icon: 'happy-outline',
         title: 'Your moods',
@@ -26,7 +26,7 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'Our server can read',
     tone: 'warning',
-    points: [
+    statements: [
       {
         icon: 'chatbubble-ellipses-outline',
         title: 'A journal chat, while it replies',
@@ -57,7 +57,7 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'Never sent to us',
     tone: 'primary',
-    points: [
+    statements: [
       {
         icon: 'key-outline',
         title: 'Your recovery key',
@@ -73,7 +73,7 @@ export const PRIVACY_SECTIONS = [
   {
     title: 'If you leave',
     tone: 'neutral',
-    points: [
+    statements: [
       {
         icon: 'trash-outline',
         title: 'Deleting is immediate',

@@ -10,7 +10,7 @@ export const RECOVERY_STRINGS = {
     hint: 'A password manager is a good home for it. Habits and tasks come back with just your email.',
     multipleKeysMessage:
       'Your entries are locked with more than one key, because a phone started without the first. Save them all. We don’t have a copy.',
-    formatKeyLabel: (position: number, keyCount: number) => `Key ${position} of ${keyCount}`,
+    formatKeyLabel: (keyNumber: number, keyCount: number) => `Key ${keyNumber} of ${keyCount}`,
     share: 'Save it somewhere',
     copy: 'Copy',
     copied: 'Copied. Paste it somewhere safe.',

@@ -10,10 +10,10 @@ const COMPLETION_FINDINGS = {
 
 export const REPORT_STRINGS = {
   title: 'Report',
-  formatPointsSource: (winCount: number) =>
-    winCount === 0
+  formatPointsSource: (actionCount: number) =>
+    actionCount === 0
       ? 'points so far. Every small win adds a few.'
-      : `points from ${formatCount(winCount, 'small win')}`,
+      : `points from ${formatCount(actionCount, 'small win')}`,
   formatDays: (dayCount: number) => formatCount(dayCount, 'day'),
   appointment: 'Summary for an appointment',
   noValue: '–',
@@ -21,7 +21,7 @@ export const REPORT_STRINGS = {
   formatMoodAverage: (dayCount: number) => `${dayCount}-day mood`,
   streaks: {
     title: 'Streaks',
-    freshStart: 'Fresh start today',
+    streakReset: 'Fresh start today',
     paused: 'Paused',
     noChecks: 'Ready when you are',
     formatTotals: (bestStreak: number, checkCount: number) =>
@@ -31,10 +31,10 @@ export const REPORT_STRINGS = {
   },
   calendar: {
     title: 'Your pebbles',
-    formatTotal: (winCount: number) =>
-      winCount === 0 ? 'Each small win adds a pebble' : formatCount(winCount, 'small win'),
-    formatDay: (date: string, winCount: number) =>
-      winCount === 0 ? date : `${date}: ${formatCount(winCount, 'small win')}`,
+    formatTotal: (actionCount: number) =>
+      actionCount === 0 ? 'Each small win adds a pebble' : formatCount(actionCount, 'small win'),
+    formatDay: (date: string, actionCount: number) =>
+      actionCount === 0 ? date : `${date}: ${formatCount(actionCount, 'small win')}`,
   },
   patterns: {
     title: 'Your patterns',

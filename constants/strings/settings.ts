@@ -25,7 +25,7 @@ export const RECORD_TYPE_LABELS = {
   preference: 'A setting',
 } as const;
 
-export const DELETION_POINTS = [
+export const DELETION_STATEMENTS = [
   {
     icon: 'cloud-outline',
     title: 'From our server, right away',
@@ -87,7 +87,7 @@ export const SETTINGS_STRINGS = {
     upgrade: 'See Premium',
     upgradeTitle: 'Four more colours with Premium',
     upgradeMessage: 'Light and dark are always free.',
-    formatKeptChoice: (name: string) => `We’ve kept your choice. ${name} comes back if you rejoin.`,
+    formatStoredTheme: (name: string) => `We’ve kept your choice. ${name} comes back if you rejoin.`,
   },
   disclaimer: {
     title: 'Disclaimer',

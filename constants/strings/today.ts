@@ -12,9 +12,9 @@ export const MODE_LABELS = {
 
 export const TODAY_STRINGS = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
-  formatStillPreviousDay: (weekday: string) => `Still ${weekday} until 4\u00A0am`,
+  formatAfterMidnight: (weekday: string) => `Still ${weekday} until 4\u00A0am`,
   settings: 'Settings',
-  formatWins: (count: number) => (count === 0 ? 'A fresh day' : formatCount(count, 'small win')),
+  formatActionCount: (count: number) => (count === 0 ? 'A fresh day' : formatCount(count, 'small win')),
   formatPoints: (points: number) => (points === 0 ? 'Your report' : formatCount(points, 'point')),
   reportHint: 'Opens your report',
   offline: 'Offline. Everything is saved on this phone.',

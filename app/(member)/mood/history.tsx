@@ -63,7 +63,7 @@ export default function MoodHistoryScreen(): ReactNode {
             {range === 'year' ? <MoodYearCard /> : <MoodChartCard dayCount={range} />}
             {entries.some(isLockedRecord) && <LockedEntriesNotice />}
             <SectionHeader
-              title={STRINGS.checkIns}
+              title={STRINGS.entries}
               trailing={<TextLink label={STRINGS.add} onPress={openMoodLog} />}
             />
           </View>

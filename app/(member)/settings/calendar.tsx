@@ -6,13 +6,13 @@ import { useDeviceState } from '@/components/hooks/use-app-stores';
 import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { useMember } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
-import { PointList } from '@/components/settings/PointList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
-import { CALENDAR_POINTS, CALENDAR_STRINGS as STRINGS } from '@/constants/strings/calendar';
+import { StatementList } from '@/components/ui/StatementList';
+import { CALENDAR_STATEMENTS, CALENDAR_STRINGS as STRINGS } from '@/constants/strings/calendar';
 import type { CalendarStatus } from '@/store/calendar-store';
 
 const STATUS_NOTICES: Record<CalendarStatus, NoticeProps | null> = {
@@ -79,7 +79,7 @@ export default function CalendarSettingsScreen(): ReactNode {
       <PageIntro icon="calendar-outline" title={STRINGS.introTitle}>
         {STRINGS.introMessage}
       </PageIntro>
-      <PointList points={CALENDAR_POINTS} tone="success" />
+      <StatementList statements={CALENDAR_STATEMENTS} tone="success" />
     </Screen>
   );
 }

@@ -8,13 +8,17 @@ import { useAsyncAction } from '@/components/hooks/use-async-action';
 import { useIsPremium } from '@/components/hooks/use-member';
 import { TopBar } from '@/components/navigation/TopBar';
 import { DeletionErrorNotice } from '@/components/settings/DeletionErrorNotice';
-import { PointList } from '@/components/settings/PointList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { StatementList } from '@/components/ui/StatementList';
 import { TextField } from '@/components/ui/TextField';
-import { DELETE_CONFIRMATION_TEXT, DELETION_POINTS, SETTINGS_STRINGS } from '@/constants/strings/settings';
+import {
+  DELETE_CONFIRMATION_TEXT,
+  DELETION_STATEMENTS,
+  SETTINGS_STRINGS,
+} from '@/constants/strings/settings';
 
 const STRINGS = SETTINGS_STRINGS.deletion;
 
@@ -42,7 +46,7 @@ export default function DeleteAccountScreen(): ReactNode {
       }
     >
       <AppText color="onSurfaceVariant">{STRINGS.message}</AppText>
-      <PointList points={DELETION_POINTS} tone="neutral" />
+      <StatementList statements={DELETION_STATEMENTS} tone="neutral" />
       {isPremium && (
         <Notice icon="card-outline" title={STRINGS.subscriptionTitle} message={STRINGS.subscriptionMessage} />
       )}

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { TopBar } from '@/components/navigation/TopBar';
-import { DisclaimerPoints } from '@/components/onboarding/DisclaimerPoints';
 import { Button } from '@/components/ui/Button';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
+import { StatementList } from '@/components/ui/StatementList';
+import { DISCLAIMER_STATEMENTS } from '@/constants/strings/onboarding';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 
 const STRINGS = SETTINGS_STRINGS.disclaimer;
@@ -27,7 +28,7 @@ export default function DisclaimerReviewScreen(): ReactNode {
       <PageIntro icon="heart-outline" title={STRINGS.introTitle}>
         {STRINGS.introMessage}
       </PageIntro>
-      <DisclaimerPoints />
+      <StatementList statements={DISCLAIMER_STATEMENTS} />
     </Screen>
   );
 }

@@ -2,10 +2,10 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { TopBar } from '@/components/navigation/TopBar';
-import { PointList } from '@/components/settings/PointList';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatementList } from '@/components/ui/StatementList';
 import { PRIVACY_SECTIONS, PRIVACY_STRINGS } from '@/constants/strings/privacy';
 
 export default function PrivacyScreen(): ReactNode {
@@ -14,10 +14,10 @@ export default function PrivacyScreen(): ReactNode {
       <PageIntro icon="shield-checkmark-outline" tone="success" title={PRIVACY_STRINGS.introTitle}>
         {PRIVACY_STRINGS.introMessage}
       </PageIntro>
-      {PRIVACY_SECTIONS.map(({ title, tone, points }) => (
+      {PRIVACY_SECTIONS.map(({ title, tone, statements }) => (
         <Fragment key={title}>
           <SectionHeader title={title} />
-          <PointList points={points} tone={tone} />
+          <StatementList statements={statements} tone={tone} />
         </Fragment>
       ))}
     </Screen>

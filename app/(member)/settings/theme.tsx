@@ -41,7 +41,7 @@ export default function ThemeScreen(): ReactNode {
           message={
             theme === DEFAULT_THEME_NAME
               ? STRINGS.upgradeMessage
-              : STRINGS.formatKeptChoice(THEME_LABELS[theme])
+              : STRINGS.formatStoredTheme(THEME_LABELS[theme])
           }
           action={{ label: STRINGS.upgrade, onPress: () => router.navigate('/paywall') }}
         />

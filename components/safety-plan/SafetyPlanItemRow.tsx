@@ -1,4 +1,4 @@
-/** One line of the safety plan. A person with a number has a call button. */
+/** One item of the safety plan. A contact with a `phoneNumber` has a call button. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,17 +10,17 @@ import { SAFETY_PLAN_STRINGS as STRINGS } from '@/constants/strings/safety-plan'
 import { SPACING } from '@/constants/tokens';
 import type { SafetyPlanContent } from '@/lib/records/types';
 
-interface SafetyPlanLineProps {
+interface SafetyPlanItemRowProps {
   content: SafetyPlanContent;
   isEditing: boolean;
   onEdit(): void;
 }
 
-export function SafetyPlanLine({
+export function SafetyPlanItemRow({
   content: { text, phoneNumber },
   isEditing,
   onEdit,
-}: SafetyPlanLineProps): ReactNode {
+}: SafetyPlanItemRowProps): ReactNode {
   const isStacked = useHasLargeText() && !isEditing;
   return (
     <View style={isStacked ? styles.stack : styles.row}>
