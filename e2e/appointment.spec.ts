@@ -10,7 +10,7 @@ import {
   TODAY,
 } from '@/test/builders';
 
-import { navigateTo, openAsMember, pressButton, saveRecords, test } from './support/app';
+import { navigateTo, openAsMember, pressButton, saveRecords, setOffline, test } from './support/app';
 
 /** WebKit prints 1.25 px per point where Chromium prints 1.33, so the same HTML is larger on iOS. */
 const IOS_PRINT_SCALE = 16 / 15;
@@ -21,7 +21,7 @@ const PRINT_SETTINGS = [
   { name: 'letter-ios-scale', format: 'Letter', scale: IOS_PRINT_SCALE },
 ];
 
-async function chooseEverything(page: Page, questions: string) {
+async function selectAllOptions(page: Page, questions: string) {
   await navigateTo(page, '/appointment');
   await page.getByRole('radio', { name: '12 weeks' }).click();
   await page.getByRole('textbox', { name: 'Your questions' }).fill(questions);
@@ -75,7 +75,7 @@ test('two weeks of a typical history print on one page', async ({ page }) => {
 
 test('twelve weeks of a typical history with notes and journal print on two pages', async ({ page }) => {
   await openAsMember(page, { now: NOW, dayCount: 80 });
-  await chooseEverything(page, 'Could the dose be affecting my sleep?\nIs the afternoon dip normal?');
+  await selectAllOptions(page, 'Could the dose be affecting my sleep?\nIs the afternoon dip normal?');
 
   const summary = await openSummary(page);
 
@@ -91,9 +91,9 @@ for (const { name, text, noteLength } of [
 ]) {
   test(`the fullest summary with ${name} stays on two pages and says what it left out`, async ({ page }) => {
     await openAsMember(page, { now: NOW, dayCount: 0 });
-    await page.evaluate(() => demo.setOffline(true));
+    await setOffline(page, true);
     await saveRecords(page, buildFullHistory(text, noteLength));
-    await chooseEverything(page, `${repeatToLength(text, 79)}\n`.repeat(10));
+    await selectAllOptions(page, `${repeatToLength(text, 79)}\n`.repeat(10));
 
     const summary = await openSummary(page);
 
@@ -105,7 +105,7 @@ for (const { name, text, noteLength } of [
 test('markup that the user typed is shown as text', async ({ page }) => {
   const markup = '</li><img src=x onerror="alert(1)"> &amp;';
   await openAsMember(page, { now: NOW, dayCount: 0 });
-  await chooseEverything(page, markup);
+  await selectAllOptions(page, markup);
 
   const summary = await openSummary(page);
 

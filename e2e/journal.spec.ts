@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openAsMember, pressButton, pullServerRecords, test } from './support/app';
+import { openAsMember, pressButton, pullServerRecords, test, waitForEmptyOutbox } from './support/app';
 import { getMessageInput, sendMessage } from './support/journal';
 
 // The server keeps the real time. These zones show the same hour on consecutive dates.
@@ -47,7 +47,7 @@ test('a saved chat and its summary reach the server only as ciphertext', async (
   ]);
   const summary = (await summaryResponse.json()).text;
   await page.getByText(summary).waitFor();
-  await page.waitForFunction(() => demo.getMember().repository.pendingChangeCount.getState() === 0);
+  await waitForEmptyOutbox(page);
 
   const records = (await pullServerRecords(page)).filter(({ type }) => type.startsWith('journal'));
 

@@ -2,8 +2,18 @@ import { Buffer } from 'node:buffer';
 
 import { expect } from '@playwright/test';
 
-import { navigateTo, openApp, openAsMember, pressButton, pullServerRecords, test } from './support/app';
-import { getRecoveryKey, readStoredValues, signInOnNewPhone, submitRecoveryKey } from './support/recovery';
+import {
+  navigateTo,
+  openApp,
+  openAsMember,
+  pressButton,
+  pullServerRecords,
+  readStoredValues,
+  setOffline,
+  test,
+  waitForEmptyOutbox,
+} from './support/app';
+import { getRecoveryKey, signInOnNewPhone, submitRecoveryKey } from './support/recovery';
 import { signUp } from './support/sign-in';
 
 const NOTE = 'Coffee on the balcony';
@@ -28,7 +38,7 @@ test('a mood logged offline survives a restart and reaches the server, readable 
   await signUp(page);
   await pressButton(page, 'Go to Today');
   await pressButton(page, 'Done');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await logMood(page);
 
   await page.reload();
@@ -36,8 +46,8 @@ test('a mood logged offline survives a restart and reaches the server, readable 
   expect(
     await page.evaluate(() => demo.getMember().repository.pendingChangeCount.getState()),
   ).toBeGreaterThan(0);
-  await page.evaluate(() => demo.setOffline(false));
-  await page.waitForFunction(() => demo.getMember().repository.pendingChangeCount.getState() === 0);
+  await setOffline(page, false);
+  await waitForEmptyOutbox(page);
 
   const serverRecords = await pullServerRecords(page);
   const { ciphertext } = serverRecords.find(({ type }) => type === 'moodEntry');

@@ -1,11 +1,11 @@
 /** Renders the real routes on a `TestPhone`. */
-import { act, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, userEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { createAppStores } from '@/store/app-stores';
 
-import { advanceTime, createMemberPhone } from './test-phone';
+import { advanceTime, createMemberPhone, createPhone } from './test-phone';
 
 /** Runs something that the user does outside the app, then lets the app react for `durationMs`. */
 export async function runAndSettle(action: () => unknown = () => undefined, durationMs = 0) {
@@ -23,7 +23,7 @@ export function waitForDuration(durationMs = 1000) {
 /** Each interaction also waits for the storage writes that it started. */
 function createUser() {
   const user = userEvent.setup();
-  const methodNames = ['press', 'longPress', 'type', 'paste', 'clear'];
+  const methodNames = ['press', 'type', 'paste'];
   return Object.fromEntries(
     methodNames.map((name) => [
       name,
@@ -53,6 +53,16 @@ export async function renderApp({ route = '/', ...options } = {}) {
   return renderPhone(await createMemberPhone(options), route);
 }
 
+export async function renderSignedOut(route, { regionCode = 'US', isUnderAge = false } = {}) {
+  const phone = createPhone();
+  phone.locale.regionCode = regionCode;
+  if (isUnderAge) {
+    await phone.launchApp();
+    await phone.stores.onboarding.recordAgeCheck(false);
+  }
+  return renderPhone(phone, route);
+}
+
 /** Kills the app, and opens it again at the local time `now`. */
 export async function restartApp(phone, { route = '/', now = Date.now() } = {}) {
   screen.unmount();
@@ -74,4 +84,8 @@ export function resumeAppAt(phone, now) {
 export function confirmPicker(phone, value) {
   const [{ onConfirm }] = phone.services.DateTimePicker.mock.lastCall;
   return runAndSettle(() => onConfirm(new Date(value)));
+}
+
+export function enableSwitch(label) {
+  return runAndSettle(() => fireEvent(screen.getByLabelText(label), 'valueChange', true));
 }

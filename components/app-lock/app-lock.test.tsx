@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
-import { renderApp, renderPhone, resumeAppAt, runAndSettle } from '@/test/render-app';
+import { enableSwitch, renderApp, renderPhone, resumeAppAt, runAndSettle } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 import { createMemberPhone } from '@/test/test-phone';
 
-const LATER = '2027-01-14T09:05';
+const RESUME_TIME = '2027-01-14T09:05';
 const LOCKED_HEADING = 'Pebblestep is locked';
 
 /** Launches with the lock on. Every prompt after the one at launch is cancelled. */
@@ -17,24 +18,16 @@ async function renderWithLock({ route = '/', isLaunchPromptAccepted = true } = {
   return app;
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 function unlockApp({ user, phone }) {
   phone.services.deviceLock.authenticationResult = true;
   return user.press(getButton('Unlock'));
-}
-
-function switchLockOn() {
-  return runAndSettle(() => fireEvent(screen.getByLabelText('App lock'), 'valueChange', true));
 }
 
 describe('the App lock row', () => {
   it('turns the lock on', async () => {
     const { phone } = await renderApp({ route: '/settings' });
 
-    await switchLockOn();
+    await enableSwitch('App lock');
     await runAndSettle(() => phone.setLifecycleState('background'));
 
     expect(screen.getByRole('heading')).toHaveTextContent(LOCKED_HEADING);
@@ -44,7 +37,7 @@ describe('the App lock row', () => {
     const { phone } = await renderApp({ route: '/settings' });
     phone.services.deviceLock.isEnrolled = false;
 
-    await switchLockOn();
+    await enableSwitch('App lock');
 
     expect(screen.getByRole('heading', { name: 'Set a passcode first' })).toBeOnTheScreen();
   });
@@ -71,7 +64,7 @@ describe('the lock screen', () => {
     await app.user.press(getButton('Add a person'));
     await app.user.press(getButton('Save'));
 
-    await resumeAppAt(app.phone, LATER);
+    await resumeAppAt(app.phone, RESUME_TIME);
     await unlockApp(app);
 
     expect(screen.getByText('Write a word or two first.')).toBeOnTheScreen();
@@ -82,7 +75,7 @@ describe('the lock screen', () => {
     await user.press(getButton('Help'));
     const prompt = jest.spyOn(phone.services.deviceLock, 'authenticateUser');
 
-    await resumeAppAt(phone, LATER);
+    await resumeAppAt(phone, RESUME_TIME);
 
     expect(prompt).not.toHaveBeenCalled();
     expect(getButton('Call 988')).toBeOnTheScreen();
@@ -90,7 +83,7 @@ describe('the lock screen', () => {
 
   it('covers the safety plan when it is opened from the Desk', async () => {
     const { user, phone } = await renderWithLock({ route: '/help' });
-    await resumeAppAt(phone, LATER);
+    await resumeAppAt(phone, RESUME_TIME);
 
     await user.press(getButton(/^My safety plan/));
 
@@ -102,7 +95,7 @@ describe('the lock screen', () => {
       const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
       const app = await renderWithLock();
       await app.user.press(getButton('History'));
-      await resumeAppAt(app.phone, LATER);
+      await resumeAppAt(app.phone, RESUME_TIME);
 
       await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
       await unlockApp(app);

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildHabit, buildJournalMessage, buildJournalSession, buildMoodEntry } from '@/test/builders';
-import { renderApp, restartApp, runAndSettle } from '@/test/render-app';
+import { enableSwitch, renderApp, restartApp } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const route = '/appointment';
 
@@ -13,7 +14,7 @@ it('shares the chosen range', async () => {
   const { user, phone } = await renderApp({ route });
 
   await user.press(screen.getByRole('radio', { name: '2 weeks' }));
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await user.press(getButton('Share PDF'));
 
   expect(getSharedHtml(phone)).toContain('1 Jan 2027 – 14 Jan 2027');
 });
@@ -23,7 +24,7 @@ it('leaves out a habit that is deselected', async () => {
   const { user, phone } = await renderApp({ route, records });
 
   await user.press(screen.getByRole('checkbox', { name: 'Short walk' }));
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await user.press(getButton('Share PDF'));
 
   expect(getSharedHtml(phone).match(/Medicine|Short walk/g)).toEqual(['Medicine']);
 });
@@ -32,7 +33,7 @@ it('leaves out notes and the journal by default', async () => {
   const records = [buildMoodEntry({ note: 'Secret' }), buildJournalSession({ summary: 'Secret' })];
   const { user, phone } = await renderApp({ route, records });
 
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await user.press(getButton('Share PDF'));
 
   expect(getSharedHtml(phone)).not.toContain('Secret');
 });
@@ -44,8 +45,8 @@ it('includes a chosen journal that has not been opened since launch', async () =
     records: [note, buildJournalMessage(note, { text: 'Mornings are hard' })],
   });
 
-  await runAndSettle(() => fireEvent(screen.getByLabelText('Journal'), 'valueChange', true));
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await enableSwitch('Journal');
+  await user.press(getButton('Share PDF'));
 
   expect(getSharedHtml(phone)).toContain('Mornings are hard');
 });
@@ -63,7 +64,7 @@ it('shares nothing while the questions are too long, and says why', async () => 
   const { user, phone } = await renderApp({ route });
   await user.paste(screen.getByLabelText('Your questions'), 'a'.repeat(805));
 
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await user.press(getButton('Share PDF'));
 
   expect(screen.getByText(/5 characters over/)).toBeOnTheScreen();
   expect(phone.services.pdfSharing.sharePdf).not.toHaveBeenCalled();
@@ -73,7 +74,7 @@ it('shows an error when the PDF cannot be rendered', async () => {
   const { user, phone } = await renderApp({ route });
   phone.services.pdfSharing.sharePdf.mockRejectedValue(new Error('PdfWriteException'));
 
-  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+  await user.press(getButton('Share PDF'));
 
   expect(screen.getByText('We couldn’t make the PDF')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { FakeCalendarSource } from '@/dev/fakes/fake-calendar-source';
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { renderApp, resumeAppAt, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 async function renderWithCalendar({ scenario = 'events', calendarLinked = true, route = '/' } = {}) {
   const calendarSource = new FakeCalendarSource();
@@ -19,7 +20,7 @@ async function renderWithCalendar({ scenario = 'events', calendarLinked = true, 
 it('offers no connection while the feature flag is off', async () => {
   const { user } = await renderApp({ route: '/settings' });
 
-  await user.press(screen.getByRole('button', { name: 'Calendar, Coming soon' }));
+  await user.press(getButton('Calendar, Coming soon'));
 
   expect(screen.getByText(/^Calendar arrives in a later update/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Connect calendar' })).toBeNull();
@@ -30,12 +31,12 @@ it.each([
   ['denied', 'Calendar, Not connected'],
 ])('with the %s scenario, connecting leaves Settings at "%s"', async (scenario, expectedName) => {
   const { user } = await renderWithCalendar({ scenario, calendarLinked: false, route: '/settings' });
-  await user.press(screen.getByRole('button', { name: 'Connect calendar' }));
+  await user.press(getButton('Connect calendar'));
 
-  await user.press(screen.getByRole('button', { name: 'Connect calendar' }));
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(getButton('Connect calendar'));
+  await user.press(getButton('Back'));
 
-  expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  expect(getButton(expectedName)).toBeOnTheScreen();
 });
 
 it('shows the next event on Today with the time until it starts', async () => {
@@ -68,10 +69,10 @@ it('hides the strip when access is denied', async () => {
 
 it('reconnects from Today after access has expired', async () => {
   const { user } = await renderWithCalendar({ scenario: 'expired' });
-  await user.press(screen.getByRole('button', { name: 'Reconnect calendar' }));
+  await user.press(getButton('Reconnect calendar'));
 
-  await user.press(screen.getByRole('button', { name: 'Reconnect calendar' }));
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(getButton('Reconnect calendar'));
+  await user.press(getButton('Back'));
 
   expect(screen.getByText('Team catch-up')).toBeOnTheScreen();
 });

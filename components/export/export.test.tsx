@@ -3,13 +3,14 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const FILE_BYTES = readFileSync('test/fixtures/export-v1.json');
 
 async function renderWithPickedFile(bytes) {
   const app = await renderApp({ route: '/export' });
   app.phone.services.fileSharing.pickFile.mockResolvedValue({ name: 'backup.json', bytes });
-  await app.user.press(screen.getByRole('button', { name: /^Import from a file/ }));
+  await app.user.press(getButton(/^Import from a file/));
   return app;
 }
 
@@ -19,7 +20,7 @@ it.each([
 ])('shares a dated file on "%s"', async (buttonName, name) => {
   const { user, phone } = await renderApp({ route: '/export' });
 
-  await user.press(screen.getByRole('button', { name: buttonName }));
+  await user.press(getButton(buttonName));
 
   expect(phone.services.fileSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name }));
 });
@@ -36,7 +37,7 @@ it('previews a file without changing anything', async () => {
 it('imports and syncs a file once the preview is confirmed', async () => {
   const { user, server } = await renderWithPickedFile(FILE_BYTES);
 
-  await user.press(screen.getByRole('button', { name: 'Import' }));
+  await user.press(getButton('Import'));
   await waitForDuration();
 
   expect(server.listRecords()).toHaveLength(11);
@@ -46,9 +47,9 @@ it('offers a retry when the disk is full', async () => {
   const { user, phone } = await renderWithPickedFile(FILE_BYTES);
   phone.services.recordStorage.isFull = true;
 
-  await user.press(screen.getByRole('button', { name: 'Import' }));
+  await user.press(getButton('Import'));
 
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  expect(getButton('Try again')).toBeEnabled();
 });
 
 it.each([

@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPreferenceDrafts } from '@/lib/preferences';
-import { listRecords } from '@/lib/records/collection';
 import { buildFocusSession, buildTask } from '@/test/builders';
 import { renderApp, resumeAppAt, waitForDuration } from '@/test/render-app';
-
-const getButton = (name) => screen.getByRole('button', { name });
-const listTasks = (phone) => listRecords(phone.member.repository.collections.getState().task);
+import { getButton } from '@/test/screen-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
 
 it('starts focus on a task with one tap from Today', async () => {
   const { user } = await renderApp({ records: [buildTask()] });
@@ -58,7 +56,7 @@ it('completes the picked task from the result', async () => {
 
   await user.press(getButton('Task is done'));
 
-  expect(listTasks(phone)).toMatchObject([{ status: 'done' }]);
+  expect(listPhoneRecords(phone, 'task')).toMatchObject([{ status: 'done' }]);
 });
 
 it('adds a task without leaving the running timer', async () => {
@@ -68,7 +66,7 @@ it('adds a task without leaving the running timer', async () => {
   await user.paste(screen.getByLabelText('Park a thought for later'), 'Buy stamps');
   await user.press(getButton('Add'));
 
-  expect(listTasks(phone)).toMatchObject([{ title: 'Buy stamps' }]);
+  expect(listPhoneRecords(phone, 'task')).toMatchObject([{ title: 'Buy stamps' }]);
   expect(getButton('Pause')).toBeOnTheScreen();
 });
 
@@ -93,16 +91,28 @@ it('stops the Premium focus length at 90 minutes', async () => {
   expect(getButton('Longer focus')).toBeDisabled();
 });
 
-it.each([
-  ['Keep going', /^Focus · ends at/],
-  ['That’s enough', 'Ready when you are'],
-])('asks "Keep going?" after two minutes, and follows the answer "%s"', async (answer, expectedCaption) => {
-  const { user, phone } = await renderApp({ route: '/task/task', records: [buildTask({ id: 'task' })] });
-  await user.press(getButton('Just two minutes'));
-  await resumeAppAt(phone, '2027-01-14T09:02:01');
-  expect(screen.getByRole('heading', { name: 'Keep going?' })).toBeOnTheScreen();
+describe('the two-minute trial', () => {
+  async function renderEndedTrial() {
+    const app = await renderApp({ route: '/task/task', records: [buildTask({ id: 'task' })] });
+    await app.user.press(getButton('Just two minutes'));
+    await resumeAppAt(app.phone, '2027-01-14T09:02:01');
+    return app;
+  }
 
-  await user.press(getButton(answer));
+  it('asks "Keep going?" when it ends', async () => {
+    await renderEndedTrial();
 
-  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Keep going?' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep going', /^Focus · ends at/],
+    ['That’s enough', 'Ready when you are'],
+  ])('follows the answer "%s"', async (answer, expectedCaption) => {
+    const { user } = await renderEndedTrial();
+
+    await user.press(getButton(answer));
+
+    expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+  });
 });

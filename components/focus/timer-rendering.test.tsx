@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 function listHostElements() {
   return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
@@ -8,7 +9,7 @@ function listHostElements() {
 
 it('re-renders only the clock while the timer runs', async () => {
   const { user } = await renderApp({ route: '/focus' });
-  await user.press(screen.getByRole('button', { name: 'Start' }));
+  await user.press(getButton('Start'));
   await waitForDuration(2000);
   // An element receives a new props object each time it renders.
   const previousProps = new Set(listHostElements().map(({ props }) => props));

@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHabit, buildHabitCheck } from '@/test/builders';
 import { buildChecksEndingOn, getHabits } from '@/test/habit-helpers';
 import { confirmPicker, renderApp, restartApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const habit = buildHabit({ name: 'Short walk' });
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 const getNameField = () => screen.getByLabelText('Name');
 

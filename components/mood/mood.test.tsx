@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRecords } from '@/lib/records/collection';
 import { buildMoodEntry } from '@/test/builders';
 import { renderApp, restartApp, waitForDuration } from '@/test/render-app';
-
-function listSavedEntries(phone) {
-  return listRecords(phone.member.repository.collections.getState().moodEntry);
-}
+import { getButton } from '@/test/screen-queries';
+import { listPhoneRecords } from '@/test/sync-helpers';
 
 async function chooseDay(user, dayName) {
-  await user.press(screen.getByRole('button', { name: 'Today' }));
+  await user.press(getButton('Today'));
   await user.press(screen.getByRole('radio', { name: dayName }));
   await waitForDuration();
 }
@@ -19,14 +16,14 @@ describe('Mood Log', () => {
     const { user, phone } = await renderApp({ route: '/mood/log' });
 
     await user.press(screen.getByRole('radio', { name: 'Great' }));
-    await user.press(screen.getByRole('button', { name: 'Add feeling words' }));
+    await user.press(getButton('Add feeling words'));
     await user.press(screen.getByRole('checkbox', { name: 'proud' }));
     await user.press(screen.getByRole('checkbox', { name: 'Sleep' }));
     await user.press(screen.getByRole('radio', { name: 'Low sleep' }));
     await user.paste(screen.getByLabelText('Note'), 'Finished it.');
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await user.press(getButton('Save'));
 
-    expect(listSavedEntries(phone)[0].content).toEqual({
+    expect(listPhoneRecords(phone, 'moodEntry')[0].content).toEqual({
       score: 5,
       feelings: ['proud'],
       tags: ['sleep'],
@@ -38,7 +35,7 @@ describe('Mood Log', () => {
   it('asks for a face before it saves', async () => {
     const { user } = await renderApp({ route: '/mood/log' });
 
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await user.press(getButton('Save'));
 
     expect(screen.getByText('Pick the face that’s closest.')).toBeOnTheScreen();
   });
@@ -49,15 +46,15 @@ describe('Mood Log', () => {
     await chooseDay(user, 'Monday');
     await user.press(screen.getByRole('radio', { name: 'Evening' }));
     await user.press(screen.getByRole('radio', { name: 'Okay' }));
-    await user.press(screen.getByRole('button', { name: 'Save' }));
+    await user.press(getButton('Save'));
 
-    expect(listSavedEntries(phone)).toMatchObject([{ date: '2027-01-11', slot: 'evening' }]);
+    expect(listPhoneRecords(phone, 'moodEntry')).toMatchObject([{ date: '2027-01-11', slot: 'evening' }]);
   });
 
   it('opens today for a link to a day that can no longer be filled', async () => {
     await renderApp({ route: '/mood/log?date=2027-01-10&slot=morning' });
 
-    expect(screen.getByRole('button', { name: 'Today' })).toBeOnTheScreen();
+    expect(getButton('Today')).toBeOnTheScreen();
   });
 
   it('does not offer this evening in the morning', async () => {
@@ -79,7 +76,7 @@ describe('Mood Log', () => {
     const note = 'x'.repeat(280);
     const { user, phone } = await renderApp({ route: '/mood/log' });
     await user.paste(screen.getByLabelText('Note'), note);
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(getButton('Close'));
 
     await restartApp(phone, { route: '/mood/log' });
 
@@ -91,7 +88,7 @@ describe('Mood Log', () => {
 
     await user.paste(screen.getByLabelText('Note'), '🙂'.repeat(280));
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+    expect(getButton('Save')).toBeEnabled();
   });
 
   it('says how far a pasted note is over the limit', async () => {
@@ -100,7 +97,7 @@ describe('Mood Log', () => {
     await user.paste(screen.getByLabelText('Note'), 'x'.repeat(283));
 
     expect(screen.getByText(/3 characters over/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(getButton('Save')).toBeDisabled();
   });
 
   it('shows the crisis card for a note with crisis language', async () => {
@@ -115,9 +112,9 @@ describe('Mood Log', () => {
     const records = [buildMoodEntry(), buildMoodEntry({ date: '2027-01-13' })];
     const { user } = await renderApp({ route: '/mood/log', records });
 
-    await user.press(screen.getByRole('button', { name: 'Delete check-in' }));
+    await user.press(getButton('Delete check-in'));
 
-    expect(screen.getByRole('button', { name: '5 points' })).toBeOnTheScreen();
+    expect(getButton('5 points')).toBeOnTheScreen();
   });
 
   it('brings a deleted entry back with its note on Undo', async () => {
@@ -125,11 +122,11 @@ describe('Mood Log', () => {
       route: '/mood/log',
       records: [buildMoodEntry({ note: 'Keep me' })],
     });
-    await user.press(screen.getByRole('button', { name: 'Delete check-in' }));
+    await user.press(getButton('Delete check-in'));
 
-    await user.press(screen.getByRole('button', { name: 'Undo' }));
+    await user.press(getButton('Undo'));
 
-    expect(listSavedEntries(phone)).toMatchObject([{ content: { note: 'Keep me' } }]);
+    expect(listPhoneRecords(phone, 'moodEntry')).toMatchObject([{ content: { note: 'Keep me' } }]);
   });
 });
 

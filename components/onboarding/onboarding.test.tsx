@@ -2,18 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, EMAIL, SIGN_IN_CODE } from '@/test/fakes/fake-server';
 import { renderPhone, restartApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 import { createMemberPhone, createPhone } from '@/test/test-phone';
 
-async function passConsentSteps(user, birthYear = '1994') {
-  await user.press(screen.getByRole('button', { name: 'I understand' }));
+async function completeConsentSteps(user, birthYear = '1994') {
+  await user.press(getButton('I understand'));
   await user.paste(screen.getByLabelText('Month'), '4');
   await user.paste(screen.getByLabelText('Year'), birthYear);
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await user.press(getButton('Continue'));
 }
 
 async function submitEmail(user, email = EMAIL) {
   await user.paste(screen.getByLabelText('Email'), email);
-  await user.press(screen.getByRole('button', { name: 'Send my code' }));
+  await user.press(getButton('Send my code'));
 }
 
 /** A full code unmounts the input before `user.paste` would blur it. */
@@ -23,8 +24,8 @@ function enterCode(code = SIGN_IN_CODE) {
 
 async function renderCodeStep() {
   const app = await renderPhone(createPhone());
-  await app.user.press(screen.getByRole('button', { name: 'Get started' }));
-  await passConsentSteps(app.user);
+  await app.user.press(getButton('Get started'));
+  await completeConsentSteps(app.user);
   await submitEmail(app.user);
   return app;
 }
@@ -38,7 +39,7 @@ describe('a new member', () => {
     const { user } = await renderCodeStep();
 
     await enterCode(' 481 502 ');
-    await user.press(screen.getByRole('button', { name: 'Go to Today' }));
+    await user.press(getButton('Go to Today'));
 
     expect(screen.getByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
   });
@@ -57,7 +58,7 @@ describe('a new member', () => {
     await submitEmail(user);
     await enterCode();
 
-    await passConsentSteps(user);
+    await completeConsentSteps(user);
 
     expect(screen.getByRole('heading', { name: 'Want a gentle nudge?' })).toBeOnTheScreen();
   });
@@ -68,7 +69,7 @@ it('takes a returning member straight to Today', async () => {
   await phone.stores.session.signOut();
   const { user } = await renderPhone(phone);
 
-  await user.press(screen.getByRole('button', { name: 'I already have an account' }));
+  await user.press(getButton('I already have an account'));
   await submitEmail(user);
   await enterCode();
 
@@ -78,7 +79,7 @@ it('takes a returning member straight to Today', async () => {
 describe('a user under 13', () => {
   it('still sees the notice after a restart', async () => {
     const { user, phone } = await renderPhone(createPhone(), '/disclaimer');
-    await passConsentSteps(user, '2016');
+    await completeConsentSteps(user, '2016');
 
     await restartApp(phone);
 
@@ -90,7 +91,7 @@ describe('a user under 13', () => {
     await submitEmail(user);
     await enterCode();
 
-    await passConsentSteps(user, '2016');
+    await completeConsentSteps(user, '2016');
 
     expect(server.isAccountDeleted).toBe(true);
   });
@@ -113,7 +114,7 @@ describe('the email step', () => {
     await submitEmail(user);
     await waitForDuration(10_000);
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+    expect(getButton('Try again')).toBeEnabled();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 });
@@ -143,7 +144,7 @@ describe('the code step', () => {
     await enterCode();
     server.routeOverrides = { 'POST /auth/verify': () => createErrorResponse(401, 'invalid_code') };
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await user.press(getButton('Try again'));
 
     expect(screen.getByRole('heading', { name: 'Want a gentle nudge?' })).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { unavailableBilling } from '@/adapters/unavailable-billing';
 import { renderApp, resumeAppAt, runAndSettle } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 function renderPaywall(options = {}) {
   return renderApp({ route: '/paywall', ...options });
@@ -23,7 +24,7 @@ it('buys the selected plan', async () => {
   const { user } = await renderPaywall();
   await user.press(screen.getByRole('radio', { name: /^Monthly/ }));
 
-  await user.press(screen.getByRole('button', { name: 'Continue with Monthly' }));
+  await user.press(getButton('Continue with Monthly'));
 
   expect(screen.getByText('Active until 14 Feb 2027')).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ it('restores an earlier purchase', async () => {
     receipt: `fake-receipt:${expiresAt}`,
   });
 
-  await user.press(screen.getByRole('button', { name: 'Restore' }));
+  await user.press(getButton('Restore'));
 
   expect(screen.getByText('Your purchase is restored')).toBeOnTheScreen();
   expect(screen.getByText('Active until 1 Jun 2027')).toBeOnTheScreen();
@@ -69,7 +70,7 @@ it('restores an earlier purchase', async () => {
 it('says when there is nothing to restore', async () => {
   const { user } = await renderPaywall();
 
-  await user.press(screen.getByRole('button', { name: 'Restore' }));
+  await user.press(getButton('Restore'));
 
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 });
@@ -98,7 +99,7 @@ it('loads the prices again after the store did not answer', async () => {
     .mockRejectedValueOnce(new Error('Store unreachable'));
   const { user } = await renderPaywall({ services: { billing: { ...unavailableBilling, getPlans } } });
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await user.press(getButton('Try again'));
 
   expect(screen.getByRole('radio', { name: 'Monthly, €4 per month' })).toBeChecked();
 });

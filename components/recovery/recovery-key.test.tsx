@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildMoodEntry, buildTask } from '@/test/builders';
 import otherAccount from '@/test/fixtures/ciphertext-v1.json';
 import { renderApp, renderPhone, resumeAppAt, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 import { addPhoneWithoutKey, getRecoveryKey, syncPhones } from '@/test/sync-helpers';
 import { createMemberPhone, TestPhone } from '@/test/test-phone';
 
 const ENTRY = buildMoodEntry({ note: 'Coffee on the balcony' });
 
-const getButton = (name) => screen.getByRole('button', { name });
 const queryPrompt = () => screen.queryByRole('button', { name: 'Show my key' });
 
 async function submitKey(user, input) {
@@ -44,13 +44,20 @@ describe('saving the key', () => {
     expect(queryPrompt()).toBeOnTheScreen();
   });
 
-  it('is no longer suggested once the key was shared', async () => {
+  it('passes the key to the share sheet', async () => {
     const { phone, user } = await openKeyFromPrompt();
+
+    await user.press(getButton('Save it somewhere'));
+
+    expect(phone.services.textSharing.shareText).toHaveBeenCalledWith(getRecoveryKey(phone));
+  });
+
+  it('is no longer suggested once the key was shared', async () => {
+    const { user } = await openKeyFromPrompt();
 
     await user.press(getButton('Save it somewhere'));
     await user.press(getButton('Back'));
 
-    expect(phone.services.textSharing.shareText).toHaveBeenCalledWith(getRecoveryKey(phone));
     expect(queryPrompt()).not.toBeOnTheScreen();
   });
 
@@ -73,11 +80,19 @@ describe('saving the key', () => {
     expect(screen.getByText(/You can also write the key down/)).toBeOnTheScreen();
   });
 
-  it('counts a copy only once the user confirms it', async () => {
+  it('copies the key to the clipboard', async () => {
     const { phone, user } = await openKeyFromPrompt();
 
     await user.press(getButton('Copy'));
+
     expect(phone.services.textSharing.copyText).toHaveBeenCalledWith(getRecoveryKey(phone));
+  });
+
+  it('counts a copy only once the user confirms it', async () => {
+    const { user } = await openKeyFromPrompt();
+
+    await user.press(getButton('Copy'));
+    expect(screen.queryByText('Saved. Future you says thanks.')).not.toBeOnTheScreen();
     await user.press(getButton('I’ve saved it'));
 
     expect(screen.getByText('Saved. Future you says thanks.')).toBeOnTheScreen();
@@ -154,6 +169,11 @@ describe('a new phone', () => {
     expect(screen.getByRole('progressbar', { name: 'Download progress' })).toHaveAccessibilityValue({
       now: 25,
     });
+  });
+
+  it('reports a connection lost during the download', async () => {
+    await renderInterruptedRestore();
+
     expect(screen.getByText('We couldn’t reach Pebblestep')).toBeOnTheScreen();
   });
 

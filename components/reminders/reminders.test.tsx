@@ -1,11 +1,11 @@
-import { fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { IS_REMINDER_SETUP_PENDING } from '@/store/session-store';
 import { buildHabit } from '@/test/builders';
-import { renderApp, renderPhone, runAndSettle, waitForDuration } from '@/test/render-app';
+import { enableSwitch, renderApp, renderPhone, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 const medicine = buildHabit({ name: 'Medicine', reminderTime: '12:00', showsNameInReminder: true });
@@ -46,7 +46,7 @@ describe('a notification response', () => {
     'returns to the existing tabs from the screen behind "%s"',
     async (name) => {
       const { phone, user } = await renderApp({ route: '/habits' });
-      await user.press(screen.getByRole('button', { name }));
+      await user.press(getButton(name));
 
       await runAndSettle(() =>
         phone.services.notifier.simulateResponse({ action: 'open', notification: timerNotification }),
@@ -75,9 +75,8 @@ describe('when reminders cannot fire', () => {
     phone.services.notifier.promptResult = 'denied';
     const { user } = await renderPhone(phone);
 
-    fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', true);
-    await runAndSettle();
-    await user.press(screen.getByRole('button', { name: 'Open settings' }));
+    await enableSwitch('Morning reminder');
+    await user.press(getButton('Open settings'));
 
     expect(phone.services.notifier.settingsOpenCount).toBe(1);
   });
@@ -85,7 +84,7 @@ describe('when reminders cannot fire', () => {
   it('offers the prompt for reminders that arrived by sync', async () => {
     const { user, phone } = await renderApp({ route: '/habits', records: [medicine] });
 
-    await user.press(screen.getByRole('button', { name: 'Allow notifications' }));
+    await user.press(getButton('Allow notifications'));
     await waitForDuration();
 
     expect(await phone.services.notifier.listScheduledNotifications()).toHaveLength(14);
@@ -97,7 +96,7 @@ describe('when reminders cannot fire', () => {
     jest.spyOn(notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('Failed to schedule'));
     await runAndSettle(() => notifier.requestPermission(), 1000);
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await user.press(getButton('Try again'));
 
     expect(await notifier.listScheduledNotifications()).toHaveLength(14);
   });

@@ -11,6 +11,7 @@ import {
   TODAY,
 } from '@/test/builders';
 import { renderApp, resumeAppAt, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const medicine = buildHabit({ name: 'Medicine' });
 const walk = buildHabit({ name: 'Short walk' });
@@ -33,14 +34,24 @@ const PATTERN_RECORDS = listDatesEndingOn(TODAY, 10).flatMap((date, index) => [
 ]);
 
 describe('the free report', () => {
-  it('shows the total points, the 7-day mood average and the longest current streak', async () => {
+  it('shows the total points with their action count', async () => {
     await renderApp({ route: '/report', records: FREE_RECORDS });
 
     // 7 checks × 3 + 3 moods × 5 + 1 task × 5 + 2 focus phases × 10 + 1 first step × 10
     expect(screen.getByText('71')).toBeOnTheScreen();
     expect(screen.getByText('points from 14 small wins')).toBeOnTheScreen();
+  });
+
+  it('shows the 7-day mood average', async () => {
+    await renderApp({ route: '/report', records: FREE_RECORDS });
+
     // (3 + 4) / 2, because 7 January is the eighth day back
     expect(screen.getByLabelText('7-day mood: 3.5')).toBeOnTheScreen();
+  });
+
+  it('shows the longest current streak', async () => {
+    await renderApp({ route: '/report', records: FREE_RECORDS });
+
     expect(screen.getByLabelText('Medicine: 3 days')).toBeOnTheScreen();
   });
 
@@ -53,9 +64,9 @@ describe('the free report', () => {
 
   it('leads a member without habits to the Habits tab', async () => {
     const { user } = await renderApp();
-    await user.press(screen.getByRole('button', { name: 'Your report' }));
+    await user.press(getButton('Your report'));
 
-    await user.press(screen.getByRole('button', { name: /^Start with one small habit/ }));
+    await user.press(getButton(/^Start with one small habit/));
 
     expect(screen).toHavePathname('/habits');
   });
@@ -63,7 +74,7 @@ describe('the free report', () => {
   it('keeps the completed actions of an earlier month by day', async () => {
     const { user } = await renderApp({ route: '/report', records: FREE_RECORDS });
 
-    await user.press(screen.getByRole('button', { name: 'Previous month' }));
+    await user.press(getButton('Previous month'));
 
     expect(screen.getByRole('img', { name: /30 December: 3 small wins/ })).toBeOnTheScreen();
   });
@@ -71,7 +82,7 @@ describe('the free report', () => {
   it('links from the locked deep view to the paywall', async () => {
     const { user } = await renderApp({ route: '/report' });
 
-    await user.press(screen.getByRole('button', { name: 'See Premium' }));
+    await user.press(getButton('See Premium'));
 
     expect(screen).toHavePathname('/paywall');
   });
@@ -81,7 +92,7 @@ describe('badges', () => {
   it('explains a locked badge and its progress', async () => {
     const { user } = await renderApp({ route: '/report', records: FREE_RECORDS });
 
-    await user.press(screen.getByRole('button', { name: '7-day streak, 4 of 7' }));
+    await user.press(getButton('7-day streak, 4 of 7'));
 
     expect(screen.getByText(/^4 of 7 so far/)).toBeOnTheScreen();
   });
@@ -124,6 +135,6 @@ describe('the deep view', () => {
     await resumeAppAt(phone, '2027-03-01T09:00');
 
     expect(screen.queryByText(/^Rest days tend/)).not.toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'See Premium' })).toBeOnTheScreen();
+    expect(getButton('See Premium')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const ROUTE = '/safety-plan';
 const CONTACT = {
@@ -10,10 +11,6 @@ const CONTACT = {
   createdAt: '2027-01-10T08:00:00.000Z',
   content: { section: 'contacts', text: 'My sister', phoneNumber: '555-0123' },
 };
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
 
 async function openContactForm(user) {
   await user.press(getButton('Edit People I can call'));

@@ -5,6 +5,7 @@ import { buildPreferenceDrafts, readPreferences } from '@/lib/preferences';
 import { buildTask } from '@/test/builders';
 import { createErrorResponse } from '@/test/fakes/fake-server';
 import { renderApp, resumeAppAt, runAndSettle } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 function renderSettings(options = {}) {
   return renderApp({ route: '/settings', ...options });
@@ -26,7 +27,7 @@ describe('navigation', () => {
   ])('opens "%s"', async (name, expectedPathname) => {
     const { user } = await renderSettings();
 
-    await user.press(screen.getByRole('button', { name }));
+    await user.press(getButton(name));
 
     expect(screen).toHavePathname(expectedPathname);
   });
@@ -38,7 +39,7 @@ describe('recovery key', () => {
     server.profile.keyId = '0123456789abcdef';
     await resumeAppAt(phone, '2027-01-14T10:00');
 
-    await user.press(screen.getByRole('button', { name: /^Unlock earlier entries/ }));
+    await user.press(getButton(/^Unlock earlier entries/));
 
     expect(screen).toHavePathname('/unlock');
   });
@@ -66,7 +67,7 @@ describe('sync status', () => {
     await saveTask(phone);
     server.routeOverrides = {};
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await user.press(getButton('Try again'));
 
     expect(screen.getByText('Everything is saved')).toBeOnTheScreen();
   });
@@ -86,7 +87,7 @@ describe('sync status', () => {
     server.revokeTokens();
     await saveTask(phone);
 
-    await user.press(screen.getByRole('button', { name: 'Sign in' }));
+    await user.press(getButton('Sign in'));
 
     expect(screen).toHavePathname('/sign-in-again');
   });
@@ -95,9 +96,9 @@ describe('sync status', () => {
 describe('sign-out', () => {
   it('erases the phone’s records and keeps the server’s', async () => {
     const { user, phone, server } = await renderSettings({ records: [buildTask()] });
-    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+    await user.press(getButton('Sign out'));
 
-    await user.press(screen.getByRole('button', { name: 'Yes, sign out' }));
+    await user.press(getButton('Yes, sign out'));
 
     expect(phone.getStoredValues().size).toBe(0);
     expect(server.listRecords('task')).toHaveLength(1);
@@ -108,19 +109,19 @@ describe('sign-out', () => {
     await runAndSettle(() => phone.setOnline(false));
     await saveTask(phone);
 
-    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+    await user.press(getButton('Sign out'));
 
     expect(screen.getByText('1 change hasn’t synced yet')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Sign out and erase 1 change' })).toBeOnTheScreen();
+    expect(getButton('Sign out and erase 1 change')).toBeOnTheScreen();
   });
 
   it('keeps unsent changes when the member stays signed in', async () => {
     const { user, phone } = await renderSettings();
     await runAndSettle(() => phone.setOnline(false));
     await saveTask(phone);
-    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+    await user.press(getButton('Sign out'));
 
-    await user.press(screen.getByRole('button', { name: 'Stay signed in' }));
+    await user.press(getButton('Stay signed in'));
 
     expect(phone.member.repository.pendingChangeCount.getState()).toBe(1);
   });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import catalogue from '@/content/first-steps.json';
 import { buildDayPlan, buildHabit, buildHabitCheck, buildMoodEntry } from '@/test/builders';
 import { renderApp, restartApp, resumeAppAt, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 function findShownStep() {
   return catalogue.find(({ text }) => screen.queryByText(text));
@@ -73,7 +74,7 @@ describe('a low mood', () => {
   it('offers Rest mode', async () => {
     const { user } = await renderApp({ records: [buildMoodEntry({ score: 1 })] });
 
-    await user.press(screen.getByRole('button', { name: 'Switch to Rest mode' }));
+    await user.press(getButton('Switch to Rest mode'));
 
     expect(screen.getByRole('radio', { name: 'Rest' })).toBeChecked();
   });
@@ -88,30 +89,37 @@ describe('a low mood', () => {
 });
 
 describe('the first step', () => {
-  it('earns 10 points and one win', async () => {
+  it('earns 10 points', async () => {
     const { user } = await renderApp();
 
-    await user.press(screen.getByRole('button', { name: 'Done' }));
+    await user.press(getButton('Done'));
 
-    expect(screen.getByRole('button', { name: '10 points' })).toBeOnTheScreen();
+    expect(getButton('10 points')).toBeOnTheScreen();
+  });
+
+  it('counts as one completed action', async () => {
+    const { user } = await renderApp();
+
+    await user.press(getButton('Done'));
+
     expect(screen.getByText('1 small win')).toBeOnTheScreen();
   });
 
   it('gives its points back on Undo', async () => {
     const { user } = await renderApp({ records: [buildDayPlan({ firstStepDone: true }), buildMoodEntry()] });
 
-    await user.press(screen.getByRole('button', { name: 'Undo' }));
+    await user.press(getButton('Undo'));
 
-    expect(screen.getByRole('button', { name: '5 points' })).toBeOnTheScreen();
+    expect(getButton('5 points')).toBeOnTheScreen();
   });
 
   it('allows two swaps', async () => {
     const { user } = await renderApp();
 
-    await user.press(screen.getByRole('button', { name: 'Swap · 2 left' }));
-    await user.press(screen.getByRole('button', { name: 'Swap · 1 left' }));
+    await user.press(getButton('Swap · 2 left'));
+    await user.press(getButton('Swap · 1 left'));
 
-    expect(screen.getByRole('button', { name: 'No swaps left' })).toBeDisabled();
+    expect(getButton('No swaps left')).toBeDisabled();
   });
 
   it('is the same after a restart', async () => {
@@ -133,7 +141,7 @@ describe('the first step', () => {
 
   it('counts its minutes down on the wall clock', async () => {
     const { user, phone } = await renderApp({ records: [buildDayPlan({ firstStepId: 'home-01' })] });
-    await user.press(screen.getByRole('button', { name: 'Start a 2-minute countdown' }));
+    await user.press(getButton('Start a 2-minute countdown'));
 
     await restartApp(phone, { now: Date.now() + 90_000 });
 
@@ -142,7 +150,7 @@ describe('the first step', () => {
 
   it('earns nothing for a finished countdown', async () => {
     const { user, phone } = await renderApp();
-    await user.press(screen.getByRole('button', { name: /minute countdown$/ }));
+    await user.press(getButton(/minute countdown$/));
 
     await resumeAppAt(phone, '2027-01-14T09:06');
     await waitForDuration();

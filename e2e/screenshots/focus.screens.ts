@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@/lib/durations';
 import { buildTask } from '@/test/builders';
 
 import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 
 function advanceMinutes(page, minutes) {
-  return page.evaluate((durationMs) => demo.moveClock(durationMs), minutes * 60_000);
+  return page.evaluate((durationMs) => demo.moveClock(durationMs), minutes * MINUTE_MS);
 }
 
 test('one cycle', async ({ page }) => {

@@ -1,5 +1,6 @@
-import { listDatesEndingOn, shiftDate } from '@/lib/app-date';
+import { shiftDate } from '@/lib/app-date';
 import { buildHabit, buildHabitCheck, EVERY_DAY, TODAY } from '@/test/builders';
+import { buildChecksEndingOn } from '@/test/habit-helpers';
 
 import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
@@ -7,9 +8,7 @@ import { captureState, SCREENSHOT_TIME } from '../support/capture';
 const LONGEST_NAME = 'Put tomorrow’s clothes out before my bed';
 
 function buildChecks(habit, daysAgo, checkCount) {
-  return listDatesEndingOn(shiftDate(TODAY, -daysAgo), checkCount).map((date) =>
-    buildHabitCheck(habit, date),
-  );
+  return buildChecksEndingOn(habit, shiftDate(TODAY, -daysAgo), checkCount);
 }
 
 test('first habits', async ({ page }) => {
@@ -61,10 +60,10 @@ test('habit list and month view', async ({ page }) => {
 });
 
 test('fresh start, rest day, not due and paused', async ({ page }) => {
-  const reset = buildHabit({ name: LONGEST_NAME, icon: 'bed', startDate: '2026-12-01' });
-  const resting = buildHabit({ name: 'Stretch', icon: 'barbell', startDate: '2026-12-02' });
-  const notDue = buildHabit({ name: 'Call Mum', icon: 'heart', weekdays: [0] });
-  const paused = buildHabit({
+  const resetHabit = buildHabit({ name: LONGEST_NAME, icon: 'bed', startDate: '2026-12-01' });
+  const restingHabit = buildHabit({ name: 'Stretch', icon: 'barbell', startDate: '2026-12-02' });
+  const notDueHabit = buildHabit({ name: 'Call Mum', icon: 'heart', weekdays: [0] });
+  const pausedHabit = buildHabit({
     name: 'Piano',
     icon: 'musical-notes',
     archived: true,
@@ -75,19 +74,19 @@ test('fresh start, rest day, not due and paused', async ({ page }) => {
   });
   await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
   await saveRecords(page, [
-    ...[reset, ...buildChecks(reset, 2, 5)],
-    ...[resting, ...buildChecks(resting, 1, 4)],
-    buildHabitCheck(resting, TODAY, { done: false, checkedAt: null, isRestDay: true }),
-    ...[notDue, ...buildChecks(notDue, 4, 1)],
-    ...[paused, ...buildChecks(paused, 3, 6)],
+    ...[resetHabit, ...buildChecks(resetHabit, 2, 5)],
+    ...[restingHabit, ...buildChecks(restingHabit, 1, 4)],
+    buildHabitCheck(restingHabit, TODAY, { done: false, checkedAt: null, isRestDay: true }),
+    ...[notDueHabit, ...buildChecks(notDueHabit, 4, 1)],
+    ...[pausedHabit, ...buildChecks(pausedHabit, 3, 6)],
   ]);
   await navigateTo(page, '/habits');
   await captureState(page, 'habits/fresh-start-rest-not-due-paused', { extraHeight: 300 });
-  await navigateTo(page, `/habit/${reset.id}`);
+  await navigateTo(page, `/habit/${resetHabit.id}`);
   await captureState(page, 'habits/month-longest-name');
 });
 
-test('a habit ticked from its reminder', async ({ page }) => {
+test('a habit checked from its reminder', async ({ page }) => {
   await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
   await page.evaluate(() => demo.services.notifier.setPermission('granted'));
   await saveRecords(page, [buildHabit({ reminderTime: '12:30', showsNameInReminder: true })]);

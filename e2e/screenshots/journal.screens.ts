@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { buildJournalMessage, buildJournalSession } from '@/test/builders';
 
-import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
+import { navigateTo, openAsMember, pressButton, saveRecords, setOffline, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 import { getMessageInput, sendMessage } from '../support/journal';
 
@@ -37,11 +37,11 @@ test('a chat without replies', async ({ page }) => {
   await expect.poll(() => routes.length).toBe(1);
   await routes[0].fulfill({ status: 503, json: { code: 'language_model_unavailable' } });
   await captureState(page, 'journal/failed-reply');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await captureState(page, 'journal/offline');
   await pressButton(page, 'End and save');
   await captureState(page, 'journal/summary-unavailable');
-  await page.evaluate(() => demo.setOffline(false));
+  await setOffline(page, false);
   await pressButton(page, 'Add a summary');
   await captureState(page, 'journal/summary');
 });

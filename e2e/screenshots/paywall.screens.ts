@@ -1,4 +1,4 @@
-import { navigateTo, openAsMember, pressButton, test } from '../support/app';
+import { navigateTo, openAsMember, pressButton, setOffline, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 
 test.beforeEach(({ page }) => openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 }));
@@ -27,10 +27,10 @@ test('a purchase that does not complete', async ({ page }) => {
 
 test('a purchase made offline, and its lapse', async ({ page }) => {
   await navigateTo(page, '/paywall');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await pressButton(page, 'Continue with Yearly');
   await captureState(page, 'paywall/delivery-pending');
-  await page.evaluate(() => demo.setOffline(false));
+  await setOffline(page, false);
   await page.getByText('You have Premium').waitFor();
   await captureState(page, 'paywall/active');
   await page.evaluate(() => {

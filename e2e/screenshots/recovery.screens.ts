@@ -1,13 +1,13 @@
-import { navigateTo, openApp, openAsMember, pressButton, test } from '../support/app';
+import { DAY_MS } from '@/lib/durations';
+
+import { navigateTo, openApp, openAsMember, pressButton, setOffline, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 import { getRecoveryKey, signInOnNewPhone, submitRecoveryKey } from '../support/recovery';
 import { enterBirthDate, generateEmail, signInWithEmail } from '../support/sign-in';
 
-const TWO_DAYS_MS = 48 * 3_600_000;
-
 test('saving the key', async ({ page }) => {
   await openAsMember(page, { dayCount: 0 });
-  await page.evaluate((durationMs) => demo.moveClock(durationMs), TWO_DAYS_MS);
+  await page.evaluate((durationMs) => demo.moveClock(durationMs), 2 * DAY_MS);
   await captureState(page, 'recovery/prompt', { extraHeight: 700 });
   await pressButton(page, 'Show my key');
   await captureState(page, 'recovery/save-key');
@@ -40,10 +40,10 @@ test('a new phone', async ({ browser, page }) => {
   await pressButton(page, 'Continue');
   const unansweredRoute = await secondPageRoute;
   await captureState(page, 'recovery/restore-progress');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await unansweredRoute.abort();
   await captureState(page, 'recovery/restore-interrupted');
-  await page.evaluate(() => demo.setOffline(false));
+  await setOffline(page, false);
 
   await pressButton(page, 'History');
   await captureState(page, 'recovery/locked-entries');

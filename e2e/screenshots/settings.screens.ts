@@ -1,7 +1,7 @@
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { buildHabit, buildTask } from '@/test/builders';
 
-import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
+import { navigateTo, openAsMember, pressButton, saveRecords, setOffline, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 
 test('Settings and its pages', async ({ page }) => {
@@ -24,7 +24,7 @@ test('Settings and its pages', async ({ page }) => {
 test('changes that have not synced', async ({ page }) => {
   await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0 });
   await pressButton(page, 'Settings');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   const invalidTask = buildTask({
     title: 'Reply to the school about it '.repeat(4).slice(0, 100),
     dueDate: '1899-01-01',
@@ -35,7 +35,7 @@ test('changes that have not synced', async ({ page }) => {
   await page.route('**/sync', (route) =>
     route.fulfill({ status: 503, json: { code: 'database_unavailable' } }),
   );
-  await page.evaluate(() => demo.setOffline(false));
+  await setOffline(page, false);
   await page.getByText('We couldn’t sync just now').waitFor();
   await captureState(page, 'settings/sync-error');
 
@@ -47,7 +47,7 @@ test('changes that have not synced', async ({ page }) => {
   await captureState(page, 'settings/sign-out-unsent-changes');
 });
 
-test('leaving', async ({ page }) => {
+test('sign-out and account deletion', async ({ page }) => {
   await openAsMember(page, { now: SCREENSHOT_TIME, dayCount: 0, plan: 'premium' });
   await pressButton(page, 'Settings');
   await pressButton(page, 'Sign out');
@@ -56,7 +56,7 @@ test('leaving', async ({ page }) => {
   await pressButton(page, 'Delete account');
   await captureState(page, 'settings/type-delete');
   await page.getByRole('textbox', { name: /^Type DELETE/ }).fill('DELETE');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await pressButton(page, 'Delete my account');
   await captureState(page, 'settings/deletion-failed', { extraHeight: 60 });
 });

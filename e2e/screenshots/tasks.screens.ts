@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { DAY_MS } from '@/lib/durations';
 import { buildDoneTask, buildTask } from '@/test/builders';
 
 import { navigateTo, openAsMember, pressButton, saveRecords, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 
-const DAY_MS = 86_400_000;
 const LONGEST_TITLE =
   'Write back to the school office about the trip, the packed lunch and the form that needs a signature';
 

@@ -1,6 +1,6 @@
 import { buildDoneTask, TODAY } from '@/test/builders';
 
-import { openAsMember, pressButton, saveRecords, test } from '../support/app';
+import { openAsMember, pressButton, saveRecords, setOffline, test } from '../support/app';
 import { captureState, SCREENSHOT_TIME } from '../support/capture';
 
 test('an ordinary day', async ({ page }) => {
@@ -43,6 +43,6 @@ test('a full day', async ({ page }) => {
 test('after midnight and offline', async ({ page }) => {
   await openAsMember(page, { now: '2027-01-15T01:30' });
   await captureState(page, 'today/after-midnight');
-  await page.evaluate(() => demo.setOffline(true));
+  await setOffline(page, true);
   await captureState(page, 'today/offline');
 });

@@ -25,20 +25,16 @@ export const test = baseTest.extend({
 interface LaunchOptions {
   /** The phone's local time. The server keeps the real time. */
   now?: string;
-  isPanelHidden?: boolean;
 }
 
-export async function openApp(page: Page, { now, isPanelHidden = true }: LaunchOptions = {}) {
+export async function openApp(page: Page, { now }: LaunchOptions = {}) {
   // Keeps Metro from reloading the page when a source file changes during a test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
-  await page.addInitScript(
-    (options) => {
-      const clockOffsetMs = options.now ? new Date(options.now).getTime() - Date.now() : 0;
-      const state = { clockOffsetMs, isPanelHidden: options.isPanelHidden };
-      sessionStorage.demo ??= JSON.stringify({ version: 0, state });
-    },
-    { now, isPanelHidden },
-  );
+  await page.addInitScript((localTime) => {
+    const clockOffsetMs = localTime ? new Date(localTime).getTime() - Date.now() : 0;
+    const state = { clockOffsetMs, isPanelHidden: true };
+    sessionStorage.demo ??= JSON.stringify({ version: 0, state });
+  }, now);
   await page.goto('/');
   await page.getByRole('button', { name: 'Get started' }).waitFor();
 }
@@ -64,6 +60,25 @@ export function saveRecords(page: Page, drafts: object[]) {
 /** Returns the wire records that the real server holds for the signed-in member. */
 export function pullServerRecords(page: Page) {
   return page.evaluate(async () => (await demo.getMember().api.pullRecords(null)).records);
+}
+
+/** Returns every value outside secure storage. */
+export function readStoredValues(page: Page) {
+  return page.evaluate(async () => {
+    const values = [];
+    for (const storage of [demo.services.recordStorage, demo.services.settingsStorage]) {
+      for (const key of await storage.getAllKeys()) values.push({ key, value: await storage.getItem(key) });
+    }
+    return values;
+  });
+}
+
+export function setOffline(page: Page, isOffline: boolean) {
+  return page.evaluate((value) => demo.setOffline(value), isOffline);
+}
+
+export function waitForEmptyOutbox(page: Page) {
+  return page.waitForFunction(() => demo.getMember().repository.pendingChangeCount.getState() === 0);
 }
 
 let lastPressTimeMs = 0;

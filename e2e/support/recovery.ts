@@ -1,4 +1,4 @@
-/** A second phone, the recovery key and the browser's storage. */
+/** Signs in on a second phone, and reads and submits the recovery key. */
 import type { Page } from '@playwright/test';
 
 import { formatRecoveryKeys } from '@/lib/keys/recovery-key';
@@ -27,15 +27,4 @@ export async function signInOnNewPhone(page: Page, firstPage: Page, launchOption
 export async function submitRecoveryKey(page: Page, recoveryKey: string) {
   await page.getByRole('textbox', { name: 'Recovery key' }).fill(recoveryKey);
   await pressButton(page, 'Unlock');
-}
-
-/** Returns every value outside secure storage. */
-export function readStoredValues(page: Page) {
-  return page.evaluate(async () => {
-    const values = [];
-    for (const storage of [demo.services.recordStorage, demo.services.settingsStorage]) {
-      for (const key of await storage.getAllKeys()) values.push({ key, value: await storage.getItem(key) });
-    }
-    return values;
-  });
 }

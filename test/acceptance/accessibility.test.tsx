@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { buildDayPlan, buildHabit, buildMoodEntry, buildTask } from '@/test/builders';
 import { renderApp, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 const { useReducedMotion } = jest.requireMock('react-native-reanimated/mock');
 
@@ -49,9 +50,7 @@ describe('with a screen reader (A2)', () => {
   it('speaks the new step after a swap', async () => {
     const { user } = await renderApp();
 
-    const announcements = await recordAnnouncements(() =>
-      user.press(screen.getByRole('button', { name: /^Swap/ })),
-    );
+    const announcements = await recordAnnouncements(() => user.press(getButton(/^Swap/)));
 
     expect(announcements).toHaveLength(1);
     expect(screen.getByText(announcements[0])).toBeOnTheScreen();
@@ -83,7 +82,7 @@ describe('with a screen reader (A2)', () => {
 
   it('keeps the name of a running timer for a whole minute', async () => {
     const { user } = await renderApp({ route: '/focus' });
-    await user.press(screen.getByRole('button', { name: 'Start' }));
+    await user.press(getButton('Start'));
 
     await waitForDuration(30_000);
 
@@ -96,7 +95,7 @@ describe('with Reduce Motion', () => {
     useReducedMotion.mockReturnValue(true);
     const { user } = await renderApp();
 
-    await user.press(screen.getByRole('button', { name: 'Add a habit' }));
+    await user.press(getButton('Add a habit'));
 
     expect(listStackAnimations()).toEqual(['fade']);
   });
@@ -124,6 +123,6 @@ describe('the chat on a small phone with the keyboard open', () => {
   });
 
   it.each(['Help', 'AI · Not medical advice'])('keeps "%s" in view', (name) => {
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(getButton(name)).toBeOnTheScreen();
   });
 });

@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { buildHabit, buildMoodEntry, buildTask } from '@/test/builders';
 import { renderApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 async function openDeletionScreen() {
   const app = await renderApp({ route: '/settings', records: [buildMoodEntry(), buildHabit(), buildTask()] });
   await waitForDuration();
-  await app.user.press(screen.getByRole('button', { name: 'Delete account' }));
+  await app.user.press(getButton('Delete account'));
   return app;
 }
 
 async function confirmDeletion(user, confirmationText = 'DELETE') {
   await user.paste(screen.getByLabelText(/^Type DELETE/), confirmationText);
-  await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+  await user.press(getButton('Delete my account'));
   await waitForDuration();
 }
 
@@ -22,7 +23,7 @@ describe('acceptance check 12: account deletion', () => {
 
     await confirmDeletion(user);
 
-    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+    expect(getButton('Get started')).toBeOnTheScreen();
     expect(screen.getByText('Your account has been deleted. Take care.')).toBeOnTheScreen();
   });
 
@@ -88,7 +89,7 @@ describe('acceptance check 12: account deletion', () => {
     await confirmDeletion(user);
     server.routeOverrides = {};
 
-    await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await user.press(getButton('Delete my account'));
 
     expect(phone.getStoredValues().size).toBe(0);
   });

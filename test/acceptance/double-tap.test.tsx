@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHabit } from '@/test/builders';
 import { renderApp, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 async function tapAt(pageY, role, name, delayMs = 120) {
   fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX: 100, pageY } });
@@ -37,7 +38,7 @@ it('ignores a control that the first tap has put under the finger', async () => 
 
 it('counts each tap on a stepper', async () => {
   const { user } = await renderApp({ route: '/focus', plan: 'premium' });
-  await user.press(screen.getByRole('button', { name: 'Change timer lengths' }));
+  await user.press(getButton('Change timer lengths'));
 
   await tapAt(400, 'button', 'Longer focus');
   await tapAt(400, 'button', 'Longer focus');

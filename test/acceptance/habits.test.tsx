@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRecords } from '@/lib/records/collection';
 import { buildHabit } from '@/test/builders';
-import { buildChecksEndingOn, getCollections } from '@/test/habit-helpers';
+import { buildChecksEndingOn } from '@/test/habit-helpers';
 import { renderApp, waitForDuration } from '@/test/render-app';
+import { listPhoneRecords } from '@/test/sync-helpers';
 
 const habit = buildHabit({ name: 'Short walk' });
 
@@ -24,7 +24,7 @@ describe('acceptance check 4: streak count', () => {
     await user.press(screen.getByRole('checkbox', { name: /^Short walk/ }));
     await waitForDuration();
 
-    expect(listRecords(getCollections(phone).badge)).toMatchObject([{ id: 'streak_7' }]);
+    expect(listPhoneRecords(phone, 'badge')).toMatchObject([{ id: 'streak_7' }]);
   });
 });
 

@@ -3,15 +3,16 @@ import { router } from 'expo-router';
 
 import { buildHabit } from '@/test/builders';
 import { renderApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 async function openSafetyPlan(user) {
-  await user.press(screen.getByRole('button', { name: 'Help' }));
-  await user.press(screen.getByRole('button', { name: /^My safety plan/ }));
+  await user.press(getButton('Help'));
+  await user.press(getButton(/^My safety plan/));
 }
 
 it('closes an open sheet when a link opens another screen', async () => {
   const { user } = await renderApp({ route: '/habits', records: [buildHabit({ name: 'Stretch' })] });
-  await user.press(screen.getByRole('button', { name: 'More for Stretch' }));
+  await user.press(getButton('More for Stretch'));
 
   await runAndSettle(() => router.navigate('/focus'));
   await waitForDuration();
@@ -34,20 +35,20 @@ describe('the safety plan, opened from the Desk', () => {
     await openSafetyPlan(user);
     await openSafetyPlan(user);
 
-    await user.press(screen.getByRole('button', { name: 'Back' }));
-    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await user.press(getButton('Back'));
+    await user.press(getButton('Back'));
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   });
 
   it('is hidden by the app lock', async () => {
     const { user, phone } = await renderApp();
-    await runAndSettle(() => phone.stores.session.state.getState().member.appLock.setLockEnabled(true));
+    await runAndSettle(() => phone.member.appLock.setLockEnabled(true));
     await openSafetyPlan(user);
 
     await runAndSettle(() => phone.setLifecycleState('background'));
 
     expect(screen.queryByText('My warning signs')).toBeNull();
-    expect(screen.getByRole('button', { name: /^Unlock/ })).toBeOnTheScreen();
+    expect(getButton(/^Unlock/)).toBeOnTheScreen();
   });
 });

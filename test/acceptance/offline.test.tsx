@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildHabit, TODAY } from '@/test/builders';
 import { renderApp, runAndSettle, waitForDuration } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 
 async function renderOffline(options = {}) {
   const app = await renderApp(options);
@@ -14,7 +15,7 @@ function getHabitCheckbox() {
 }
 
 describe('acceptance check 10: offline', () => {
-  it('ticks a habit without a connection', async () => {
+  it('checks a habit without a connection', async () => {
     const { user } = await renderOffline({ route: '/habits', records: [buildHabit()] });
 
     await user.press(getHabitCheckbox());
@@ -25,8 +26,8 @@ describe('acceptance check 10: offline', () => {
   it('opens Learn and an article without a connection', async () => {
     const { user } = await renderOffline();
 
-    await user.press(screen.getByRole('button', { name: 'All articles' }));
-    await user.press(screen.getByRole('button', { name: /^Getting assessed/ }));
+    await user.press(getButton('All articles'));
+    await user.press(getButton(/^Getting assessed/));
 
     expect(screen.getByRole('heading', { name: 'One thing to try' })).toBeOnTheScreen();
     expect(screen.getByText(/^Pebblestep is not a medical device/)).toBeOnTheScreen();

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildDayPlan, buildMoodEntry, buildTask, NOW } from '@/test/builders';
-import { FakeServer, SIGN_IN_CODE } from '@/test/fakes/fake-server';
-import { renderApp, renderPhone, runAndSettle, waitForDuration } from '@/test/render-app';
+import { buildTask } from '@/test/builders';
+import { FakeServer } from '@/test/fakes/fake-server';
+import { renderApp, renderPhone, runAndSettle } from '@/test/render-app';
+import { getButton } from '@/test/screen-queries';
 import { getRecoveryKey, saveUnsentRecords, truncateStoredValue } from '@/test/sync-helpers';
 import { createMemberPhone, createPhone } from '@/test/test-phone';
 
 const TASK = buildTask({ title: 'Reply to school' });
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function openTasks(user) {
   await user.press(screen.getByRole('tab', { name: 'Tasks' }));
@@ -102,78 +101,4 @@ describe('a full disk', () => {
 
     expect(screen.getByText('Want a gentle nudge?')).toBeOnTheScreen();
   });
-});
-
-describe('an expired sign-in', () => {
-  async function signInAgain(user) {
-    await user.press(getButton('Sign in'));
-    await user.press(getButton('Send my code'));
-    fireEvent.changeText(screen.getByLabelText('Six-digit code'), SIGN_IN_CODE);
-    await waitForDuration();
-  }
-
-  async function renderPreviousAccountChoice() {
-    const phone = await createMemberPhone({ records: [TASK] });
-    phone.server = new FakeServer(phone.server.clock);
-    const app = await renderPhone(phone);
-    await signInAgain(app.user);
-    await app.user.press(getButton('Go to Today'));
-    await app.user.press(getButton('Choose what to do'));
-    return app;
-  }
-
-  it('is renewed from Today, and the unsent change is sent', async () => {
-    const phone = await createMemberPhone();
-    await saveUnsentRecords(phone, [TASK]);
-    phone.server.revokeTokens();
-    const { server, user } = await renderPhone(phone);
-
-    await signInAgain(user);
-
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
-    expect(screen.queryByText('Please sign in again')).not.toBeOnTheScreen();
-    expect(server.listRecords('task')).toMatchObject([TASK]);
-  });
-
-  it('of an account that the server has lost offers to add its entries to the new one', async () => {
-    const { server, user } = await renderPreviousAccountChoice();
-
-    await user.press(getButton('Add them'));
-    await waitForDuration();
-
-    expect(server.listRecords('task')).toMatchObject([TASK]);
-    expect(screen.queryByText('Earlier entries are on this phone')).not.toBeOnTheScreen();
-  });
-
-  it('of an account that the server has lost asks before erasing its entries', async () => {
-    const { phone, user } = await renderPreviousAccountChoice();
-    const hasStoredTask = () =>
-      [...phone.getStoredValues().keys()].some((key) => key.includes('records/task'));
-
-    await user.press(getButton('Erase them'));
-    expect(hasStoredTask()).toBe(true);
-    await user.press(getButton('Yes, erase them'));
-    expect(hasStoredTask()).toBe(false);
-  });
-});
-
-it('shows Today and the mood history with values that only a newer release knows', async () => {
-  const entry = buildMoodEntry({
-    note: 'Coffee on the balcony',
-    tags: ['weather'],
-    tagLevels: { weather: 'stormy' },
-  });
-  const phone = await createMemberPhone({ records: [entry] });
-  const updatedAt = new Date(NOW).toISOString();
-  phone.server.storeRecords([
-    buildDayPlan({ mode: 'travel', updatedAt }),
-    { type: 'badge', id: 'newer_badge', deleted: false, unlockedAt: updatedAt, updatedAt },
-    { type: 'preference', id: 'theme', deleted: false, value: 'newer-theme', updatedAt },
-  ]);
-  const { user } = await renderPhone(phone);
-
-  await user.press(getButton('History'));
-
-  expect(screen.getByText(/Coffee on the balcony/)).toBeOnTheScreen();
-  expect(screen.queryByText(/undefined/)).not.toBeOnTheScreen();
 });

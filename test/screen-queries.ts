@@ -1,0 +1,6 @@
+/** Queries that the screen tests share. */
+import { screen } from '@testing-library/react-native';
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
