@@ -1,8 +1,9 @@
 /** The development entry: the real app with stand-ins and the Demo panel. */
 
+import { Platform } from 'react-native';
+
 import { registerApp } from '@/register-app';
 import { createAppStores } from '@/store/app-stores';
-import { Platform } from 'react-native';
 
 import { framePreview } from './browser/frame-preview';
 import { createDemoControls } from './demo-controls';
