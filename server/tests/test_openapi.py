@@ -21,6 +21,8 @@ async def test_generated_requests_get_no_server_error_and_no_undocumented_body(
     port, tokens, member_client, tmp_path
 ):
     await run_command(
+        # Poetry can write the script's interpreter line relative to the server directory.
+        sys.executable,
         SCHEMATHESIS_PATH,
         f"--config-file={SERVER_DIRECTORY / 'schemathesis.toml'}",
         "run",
