@@ -1,7 +1,6 @@
 import { buildTask } from '@/test/builders';
 import { createErrorResponse } from '@/test/fakes/fake-server';
-import { listRequests, listSockets } from '@/test/phone-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { listPhoneRecords, listRequests, listSockets } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 function reconnectPhone(phone) {

@@ -1,6 +1,6 @@
 import { buildDoneTask, buildFocusSession, buildHabit, buildMoodEntry, NOW, TODAY } from '@/test/builders';
 import { buildChecksEndingOn } from '@/test/habit-helpers';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { CELEBRATION_DURATION_MS } from './badge-store';

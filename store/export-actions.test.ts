@@ -17,8 +17,7 @@ import {
   NOW,
   TODAY,
 } from '@/test/builders';
-import { getCollections } from '@/test/habit-helpers';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { getCollections, listPhoneRecords } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { importRecords, pickImportFile, shareCsvExport, shareJsonExport } from './export-actions';

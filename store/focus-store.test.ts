@@ -2,8 +2,7 @@ import { MINUTE_MS } from '@/lib/durations';
 import { getRemainingMs } from '@/lib/focus/timer';
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { buildTask, TODAY } from '@/test/builders';
-import { getPoints, listNotifications } from '@/test/phone-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { getPoints, listNotifications, listPhoneRecords } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { FOCUS_TIMER } from './focus-store';

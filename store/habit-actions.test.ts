@@ -2,8 +2,8 @@ import { getAppDate } from '@/lib/app-date';
 import { getStarterInput } from '@/lib/habits/starters';
 import { buildHabit, buildHabitCheck, TODAY } from '@/test/builders';
 import { buildChecksEndingOn, getHabits, getStreak } from '@/test/habit-helpers';
-import { getPoints } from '@/test/phone-queries';
-import { addPhoneWithKey, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
+import { getPoints, listPhoneRecords } from '@/test/phone-queries';
+import { addPhoneWithKey, syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { addStarterHabits, deleteHabit, pauseHabit, resumeHabit, saveHabit } from './habit-actions';

@@ -1,7 +1,7 @@
 import { MAX_PRIVATE_NOTE_LENGTH } from '@/lib/journal/journal-text';
 import { buildJournalMessage, buildJournalSession } from '@/test/builders';
 import { createJournalPhone, sendMessage } from '@/test/journal-helpers';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { deleteJournalSession, NOTE_DRAFT, saveNote } from './journal-actions';

@@ -3,8 +3,7 @@ import { buildJournalMessage, buildJournalSession } from '@/test/builders';
 import { createErrorResponse, JOURNAL_REPLY, JOURNAL_SUMMARY } from '@/test/fakes/fake-server';
 import { delayResponse } from '@/test/fault-injection';
 import { createJournalPhone, sendMessage } from '@/test/journal-helpers';
-import { listRequests } from '@/test/phone-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { listPhoneRecords, listRequests } from '@/test/phone-queries';
 import { advanceTime } from '@/test/test-phone';
 
 import { CHAT_DRAFT, deleteJournalSession } from './journal-actions';

@@ -1,7 +1,7 @@
 import { buildMoodEntry } from '@/test/builders';
 import { stopWritesAfter } from '@/test/fault-injection';
-import { getKeyringName } from '@/test/phone-queries';
-import { addPhoneWithoutKey, getRecoveryKey, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
+import { getKeyringName, listPhoneRecords } from '@/test/phone-queries';
+import { addPhoneWithoutKey, getRecoveryKey, syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { unlockWithRecoveryKey } from './key-recovery';

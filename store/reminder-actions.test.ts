@@ -1,7 +1,6 @@
 import { buildHabit, buildHabitCheck, TODAY } from '@/test/builders';
-import { listNotifications } from '@/test/phone-queries';
+import { listNotifications, listPhoneRecords } from '@/test/phone-queries';
 import { createPhoneWithPermission, listFireTimes } from '@/test/reminder-helpers';
-import { listPhoneRecords } from '@/test/sync-helpers';
 import { advanceTime } from '@/test/test-phone';
 
 import { deleteHabit } from './habit-actions';

@@ -1,6 +1,6 @@
 import { buildMoodEntry, buildTask } from '@/test/builders';
-import { listSecretNames } from '@/test/phone-queries';
-import { listPhoneRecords, signInToOtherAccount } from '@/test/sync-helpers';
+import { listPhoneRecords, listSecretNames } from '@/test/phone-queries';
+import { signInToOtherAccount } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { findPreviousAccount } from './previous-account';

@@ -1,14 +1,8 @@
 import { buildJournalSession, buildTask } from '@/test/builders';
 import { createErrorResponse } from '@/test/fakes/fake-server';
-import { failSecretReads } from '@/test/fault-injection';
-import { getKeyringName, listSecretNames } from '@/test/phone-queries';
-import {
-  getRecoveryKey,
-  listPhoneRecords,
-  saveUnsentRecords,
-  syncPhones,
-  truncateStoredValue,
-} from '@/test/sync-helpers';
+import { failSecretReads, truncateStoredValue } from '@/test/fault-injection';
+import { getKeyringName, listPhoneRecords, listSecretNames } from '@/test/phone-queries';
+import { getRecoveryKey, saveUnsentRecords, syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone, createPhone } from '@/test/test-phone';
 
 describe('a full disk', () => {

@@ -1,6 +1,5 @@
 import { buildDoneTask, buildTask } from '@/test/builders';
-import { getPoints } from '@/test/phone-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { getPoints, listPhoneRecords } from '@/test/phone-queries';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 import { completeTask, deleteTask, restoreTask, updateTask } from './task-actions';

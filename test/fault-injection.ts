@@ -50,3 +50,10 @@ export function failSecretReads(phone, failingName) {
     return secretStorage.getItem(name);
   });
 }
+
+/** Truncates the stored value whose key contains `namePart`, and returns the result. */
+export function truncateStoredValue(storage, namePart) {
+  const [key, value] = [...storage.values].find(([storedKey]) => storedKey.includes(namePart));
+  storage.values.set(key, value.slice(0, -12));
+  return storage.values.get(key);
+}

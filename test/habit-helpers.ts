@@ -4,13 +4,10 @@ import { listHabits } from '@/lib/habits/habits';
 import { computeHabitStreak } from '@/lib/habits/streaks';
 
 import { buildHabitCheck } from './builders';
+import { getCollections } from './phone-queries';
 
 export function buildChecksEndingOn(habit, endDate, dayCount) {
   return listDatesEndingOn(endDate, dayCount).map((date) => buildHabitCheck(habit, date));
-}
-
-export function getCollections(phone) {
-  return phone.member.repository.collections.getState();
 }
 
 export function getHabits(phone) {

@@ -1,8 +1,9 @@
 /** Reads the state of a `TestPhone` and its server. */
 import { computeTotalPoints } from '@/lib/progress/points';
+import { listRecords } from '@/lib/records/collection';
 
 export function getPoints(phone) {
-  return computeTotalPoints(phone.member.repository.collections.getState());
+  return computeTotalPoints(getCollections(phone));
 }
 
 export function listNotifications(phone) {
@@ -23,4 +24,16 @@ export function listSecretNames(phone) {
 
 export function getKeyringName(phone) {
   return `keys.${phone.server.profile.id}`;
+}
+
+export function getCollections(phone) {
+  return phone.member.repository.collections.getState();
+}
+
+export function listPhoneRecords(phone, type) {
+  return listRecords(getCollections(phone)[type]);
+}
+
+export function getPendingChangeCount(phone) {
+  return phone.member.repository.pendingChangeCount.getState();
 }

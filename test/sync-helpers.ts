@@ -1,20 +1,11 @@
-/** Signs in and syncs several phones, and reads or truncates what they have stored. */
+/** Signs in and syncs several phones. */
 import { formatRecoveryKeys } from '@/lib/keys/recovery-key';
-import { listRecords } from '@/lib/records/collection';
 
 import { FakeServer } from './fakes/fake-server';
 import { advanceTime, TestPhone } from './test-phone';
 
 export function getRecoveryKey(phone) {
   return formatRecoveryKeys(phone.member.keyring.listKeys());
-}
-
-export function listPhoneRecords(phone, type) {
-  return listRecords(phone.member.repository.collections.getState()[type]);
-}
-
-export function getPendingChangeCount(phone) {
-  return phone.member.repository.pendingChangeCount.getState();
 }
 
 /** Returns a phone that has signed in to `firstPhone`'s account and is being asked for the key. */
@@ -56,11 +47,4 @@ export async function saveUnsentRecords(phone, drafts) {
   await advanceTime(0);
   phone.killApp();
   phone.setOnline(true);
-}
-
-/** Truncates the stored value whose key contains `namePart`, and returns the result. */
-export function truncateStoredValue(storage, namePart) {
-  const [key, value] = [...storage.values].find(([storedKey]) => storedKey.includes(namePart));
-  storage.values.set(key, value.slice(0, -12));
-  return storage.values.get(key);
 }

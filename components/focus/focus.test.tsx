@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPreferenceDrafts } from '@/lib/preferences';
 import { buildFocusSession, buildTask } from '@/test/builders';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { renderApp, resumeAppAt, waitForDuration } from '@/test/render-app';
 import { getButton } from '@/test/screen-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
 
 it('starts focus on a task with one tap from Today', async () => {
   const { user } = await renderApp({ records: [buildTask()] });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMoodEntry } from '@/test/builders';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { renderApp, restartApp, waitForDuration } from '@/test/render-app';
 import { getButton } from '@/test/screen-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
 
 async function chooseDay(user, dayName) {
   await user.press(getButton('Today'));

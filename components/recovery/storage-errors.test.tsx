@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildTask } from '@/test/builders';
 import { FakeServer } from '@/test/fakes/fake-server';
+import { truncateStoredValue } from '@/test/fault-injection';
 import { renderApp, renderPhone, runAndSettle } from '@/test/render-app';
 import { getButton } from '@/test/screen-queries';
-import { getRecoveryKey, saveUnsentRecords, truncateStoredValue } from '@/test/sync-helpers';
+import { getRecoveryKey, saveUnsentRecords } from '@/test/sync-helpers';
 import { createMemberPhone, createPhone } from '@/test/test-phone';
 
 const TASK = buildTask({ title: 'Reply to school' });

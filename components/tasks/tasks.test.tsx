@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildDoneTask, buildTask } from '@/test/builders';
+import { listPhoneRecords } from '@/test/phone-queries';
 import {
   confirmPicker,
   renderApp,
@@ -11,7 +12,6 @@ import {
   waitForDuration,
 } from '@/test/render-app';
 import { getButton } from '@/test/screen-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
 
 const STEP = { id: 'step', title: 'Find the number', done: false };
 

@@ -1,6 +1,6 @@
 import { RECORD_TYPES } from '@/lib/records/registry';
 import fixture from '@/test/fixtures/storage-v1.json';
-import { listPhoneRecords } from '@/test/sync-helpers';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { createPhone } from '@/test/test-phone';
 
 // Installed phones hold this format. Never regenerate the fixture: a new format gets a new file.

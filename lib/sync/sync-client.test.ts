@@ -1,7 +1,8 @@
 import { buildDayPlan, buildTask } from '@/test/builders';
 import { createErrorResponse, FakeServer } from '@/test/fakes/fake-server';
 import { delayResults } from '@/test/fault-injection';
-import { getPendingChangeCount, listPhoneRecords, syncPhones } from '@/test/sync-helpers';
+import { getPendingChangeCount, listPhoneRecords } from '@/test/phone-queries';
+import { syncPhones } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
 
 function buildTasks(count) {

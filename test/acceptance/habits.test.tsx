@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildHabit } from '@/test/builders';
 import { buildChecksEndingOn } from '@/test/habit-helpers';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { renderApp, waitForDuration } from '@/test/render-app';
-import { listPhoneRecords } from '@/test/sync-helpers';
 
 const habit = buildHabit({ name: 'Short walk' });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMoodEntry } from '@/test/builders';
+import { listPhoneRecords } from '@/test/phone-queries';
 import { renderApp } from '@/test/render-app';
 import { getButton } from '@/test/screen-queries';
-import { listPhoneRecords } from '@/test/sync-helpers';
 
 describe('acceptance check 1: mood save', () => {
   it('shows the morning check and 5 points on Today', async () => {

@@ -1,22 +1,19 @@
 import { listDatesEndingOn } from '@/lib/app-date';
+import { DAY_MS, HOUR_MS } from '@/lib/durations';
 import { isLockedRecord } from '@/lib/records/registry';
 import { unlockWithRecoveryKey } from '@/store/key-recovery';
 import { buildJournalMessage, buildJournalSession, buildMoodEntry, buildTask, TODAY } from '@/test/builders';
 import { CappedStorage } from '@/test/fakes/capped-storage';
+import { truncateStoredValue } from '@/test/fault-injection';
+import { getPendingChangeCount, listPhoneRecords } from '@/test/phone-queries';
 import {
   addPhoneWithKey,
   addPhoneWithoutKey,
-  getPendingChangeCount,
   getRecoveryKey,
-  listPhoneRecords,
   saveUnsentRecords,
   syncPhones,
-  truncateStoredValue,
 } from '@/test/sync-helpers';
 import { advanceTime, createMemberPhone } from '@/test/test-phone';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 function createSkewedClock(skewMs) {
   return { getTime: () => new Date(Date.now() + skewMs) };
