@@ -1,5 +1,5 @@
 /** Points are computed from the records, so an undo or a sync conflict cannot make them drift. */
-import type { IsoDate } from '@/lib/app-date';
+import { getIsoMonth, type IsoDate } from '@/lib/app-date';
 import { sumBy } from '@/lib/arrays';
 import { memoizeByReference } from '@/lib/memoize';
 import type { Collection, Collections, Partition } from '@/lib/records/collection';
@@ -20,46 +20,54 @@ const RECORD_TYPE_BY_ACTION: Record<ActionKind, RecordType> = {
 };
 
 /** A deleted task keeps its status, and so its points. */
-function getCompletedActions(record: AppRecord): { date: IsoDate | null; count: number } | null {
-  if (record.type === 'task') return { date: record.doneDate, count: Number(record.status === 'done') };
-  if (record.deleted) return null;
+function countRecordActions(record: AppRecord): number {
+  if (record.type === 'task') return record.status === 'done' ? 1 : 0;
+  if (record.deleted) return 0;
   switch (record.type) {
-    case 'moodEntry':
-      return { date: record.date, count: 1 };
     case 'habitCheck':
-      return { date: record.date, count: Number(record.done) };
+      return record.done ? 1 : 0;
+    case 'moodEntry':
+      return 1;
     case 'focusSession':
-      return { date: record.date, count: record.cyclesCompleted };
+      return record.cyclesCompleted;
     case 'dayPlan':
-      return { date: record.date, count: Number(record.firstStepDone) };
+      return record.firstStepDone ? 1 : 0;
     default:
-      return null;
+      return 0;
   }
 }
 
-interface ActionCounts {
-  totalCount: number;
-  countsByDate: ReadonlyMap<IsoDate, number>;
+function getActionDate(record: AppRecord): IsoDate | null {
+  if (record.type === 'task') return record.doneDate;
+  return 'date' in record ? record.date : null;
 }
 
-const countPartitionActions = memoizeByReference((partition: Partition): ActionCounts => {
-  const countsByDate = new Map<IsoDate, number>();
-  let totalCount = 0;
-  for (const record of partition.values()) {
-    const actions = getCompletedActions(record);
-    if (!actions) continue;
-    totalCount += actions.count;
-    if (actions.date) countsByDate.set(actions.date, (countsByDate.get(actions.date) ?? 0) + actions.count);
-  }
-  return { totalCount, countsByDate };
-});
-
-const listActionCounts = memoizeByReference((collection: Collection): ActionCounts[] =>
-  Array.from(collection.values(), countPartitionActions),
+const countPartitionActions = memoizeByReference((partition: Partition) =>
+  sumBy(partition.values(), countRecordActions),
 );
 
+const countCollectionActions = memoizeByReference((collection: Collection) =>
+  sumBy(collection.values(), countPartitionActions),
+);
+
+const countPartitionActionsByDate = memoizeByReference((partition: Partition) => {
+  const countsByDate = new Map<IsoDate | null, number>();
+  for (const record of partition.values()) {
+    const date = getActionDate(record);
+    countsByDate.set(date, (countsByDate.get(date) ?? 0) + countRecordActions(record));
+  }
+  return countsByDate;
+});
+
+/** A task is partitioned by its creation date, so any of its partitions can hold one done on `date`. */
+function listPartitionsForDate(collections: Collections, type: RecordType, date: IsoDate): Partition[] {
+  if (type === 'task') return [...collections.task.values()];
+  const partition = collections[type].get(getIsoMonth(date));
+  return partition ? [partition] : [];
+}
+
 export function countActions(collections: Collections, kind: ActionKind): number {
-  return sumBy(listActionCounts(collections[RECORD_TYPE_BY_ACTION[kind]]), ({ totalCount }) => totalCount);
+  return countCollectionActions(collections[RECORD_TYPE_BY_ACTION[kind]]);
 }
 
 export function countAllActions(collections: Collections): number {
@@ -68,7 +76,10 @@ export function countAllActions(collections: Collections): number {
 
 export function countActionsOnDate(collections: Collections, date: IsoDate): number {
   return sumBy(Object.values(RECORD_TYPE_BY_ACTION), (type) =>
-    sumBy(listActionCounts(collections[type]), ({ countsByDate }) => countsByDate.get(date) ?? 0),
+    sumBy(
+      listPartitionsForDate(collections, type, date),
+      (partition) => countPartitionActionsByDate(partition).get(date) ?? 0,
+    ),
   );
 }
 

@@ -40,7 +40,9 @@ export class PartitionStore {
     );
     const entries = missingIds.map(async (partitionId) => {
       const records = await this.storage.readValue<AppRecord[]>(NAME_PREFIX + partitionId);
-      return [partitionId, new Map(records?.map((record) => [record.id, record]))] as const;
+      const partition = new Map<string, AppRecord>();
+      records?.forEach((record) => partition.set(record.id, record));
+      return [partitionId, partition] as const;
     });
     for (const [partitionId, partition] of await Promise.all(entries))
       this.setPartition(partitionId, partition);
