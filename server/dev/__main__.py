@@ -1,7 +1,7 @@
 """The development entry: `python -m dev`."""
 
-import signal
 import sys
+from types import FrameType
 
 import click
 import uvicorn
@@ -11,9 +11,16 @@ from dev.databases import create_temporary_database, get_database_url, prepare_d
 from pebblestep.database import DatabaseUnreachableError
 
 
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Always shuts down in order. Ctrl-C arrives twice through npm, which would force an exit."""
+        self.should_exit = True
+
+
 def run_server(database_url: str, host: str, port: int) -> None:
     print(f"Pebblestep API: http://localhost:{port}", flush=True)
-    uvicorn.run(create_dev_app(database_url), host=host, port=port, log_level="warning")
+    config = uvicorn.Config(create_dev_app(database_url), host=host, port=port, log_level="warning")
+    GracefulServer(config).run()
 
 
 @click.command()
@@ -21,8 +28,6 @@ def run_server(database_url: str, host: str, port: int) -> None:
 @click.option("--port", default=8000, envvar="API_PORT")
 @click.option("--temporary-database", is_flag=True, help="Use a new database and drop it on exit.")
 def main(host: str, port: int, temporary_database: bool) -> None:
-    # uvicorn raises SIGTERM again after its shutdown; the default handler would skip the database drop.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
         if temporary_database:
             with create_temporary_database() as database_url:
